@@ -1,0 +1,14 @@
+import { z } from 'zod';
+
+const depthSchema = z.number().int().min(0).max(2000);
+
+/** `GET /resorts/:id/snow` answers with this, or `null` without a report. */
+export const snowReportSchema = z.object({
+  baseCm: depthSchema,
+  summitCm: depthSchema,
+  fresh24hCm: depthSchema,
+  /** Dates are in the resort's time zone. */
+  forecast: z.array(z.object({ date: z.iso.date(), snowCm: z.number().min(0).max(500) })).max(16),
+  reportedAt: z.iso.datetime({ offset: true }),
+});
+export type SnowReport = z.infer<typeof snowReportSchema>;

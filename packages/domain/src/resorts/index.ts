@@ -1,0 +1,4 @@
+export * from './liftCounts';
+export * from './schemas';
+export * from './search';
+export * from './thumbnail';
