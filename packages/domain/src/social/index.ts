@@ -1,0 +1,4 @@
+export * from './challengeRules';
+export * from './challengeSchemas';
+export * from './friendSchemas';
+export * from './notificationSchemas';
