@@ -1,0 +1,6 @@
+export * from './calendar';
+export * from './days';
+export * from './outline';
+export * from './records';
+export * from './seasons';
+export * from './trends';
