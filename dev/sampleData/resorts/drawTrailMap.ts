@@ -9,11 +9,11 @@ const METERS_PER_DEGREE = 111_150;
 const POINT_SPACING_M = 25;
 
 /** An easy slope meanders, and a steep one follows the fall line. */
-const MEANDER_AMPLITUDE_M: Record<Difficulty, number> = { green: 30, blue: 62, red: 46, black: 30 };
+const MEANDER_AMPLITUDE_M: Record<Difficulty, number> = { green: 40, blue: 85, red: 70, black: 55 };
 const MEANDER_WAVES = [
-  { wavelengthM: 1130, weight: 1 },
-  { wavelengthM: 470, weight: 0.5 },
-  { wavelengthM: 215, weight: 0.13 },
+  { wavelengthM: 1870, weight: 1.3 },
+  { wavelengthM: 830, weight: 0.8 },
+  { wavelengthM: 390, weight: 0.28 },
 ];
 
 function getStation(layout: ResortLayout, key: string): Station {
@@ -47,7 +47,7 @@ function drawCurve(top: Station, bottom: Station, bendM: number, amplitudeM: num
     const progress = index / stepCount;
     const arc = Math.sin(Math.PI * progress);
     const meander = MEANDER_WAVES.reduce((sum, { wavelengthM, weight }, waveIndex) => {
-      const phase = bendM * (waveIndex + 1) + chordM;
+      const phase = (chordM + bendM * waveIndex) % (2 * Math.PI);
       return sum + weight * Math.sin((2 * Math.PI * progress * chordM) / wavelengthM + phase);
     }, 0);
     const leftM = bendM * arc + amplitudeM * meander * Math.min(1, arc * 2.5);
