@@ -1,0 +1,7 @@
+import type { SeedContext } from './SeedContext';
+import { seedUsers } from './seedUsers';
+
+/** Runs on every start of the dev API, so each step is idempotent. */
+export async function seedDatabase(context: SeedContext): Promise<void> {
+  await seedUsers(context);
+}

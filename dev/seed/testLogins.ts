@@ -1,0 +1,18 @@
+export interface TestLogin {
+  username: string;
+  countryCode: string;
+  description: string;
+}
+
+export const DEMO_USERNAME = 'giulia';
+
+/** The accounts that the preview's control panel offers. Each has `<username>@example.com`. */
+export const TEST_LOGINS: TestLogin[] = [
+  {
+    username: DEMO_USERNAME,
+    countryCode: 'IT',
+    description: 'Two seasons of days, friends, challenges and pins',
+  },
+  { username: 'marco', countryCode: 'IT', description: 'A friend of giulia' },
+  { username: 'nuovo', countryCode: 'IT', description: 'An empty account' },
+];
