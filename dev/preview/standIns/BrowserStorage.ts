@@ -1,0 +1,24 @@
+import type { KeyValueStorage, SecureStorage } from '@traccia/mobile/src/platform/storage';
+
+/** Stands in for AsyncStorage or the keychain, in the part of localStorage under `keyPrefix`. */
+export class BrowserStorage implements KeyValueStorage, SecureStorage {
+  constructor(private readonly keyPrefix: string) {}
+
+  async getItem(key: string): Promise<string | null> {
+    return localStorage.getItem(this.keyPrefix + key);
+  }
+
+  async setItem(key: string, value: string): Promise<void> {
+    localStorage.setItem(this.keyPrefix + key, value);
+  }
+
+  async removeItem(key: string): Promise<void> {
+    localStorage.removeItem(this.keyPrefix + key);
+  }
+
+  async getAllKeys(): Promise<readonly string[]> {
+    return Object.keys(localStorage)
+      .filter((key) => key.startsWith(this.keyPrefix))
+      .map((key) => key.slice(this.keyPrefix.length));
+  }
+}
