@@ -1,4 +1,5 @@
 export * from './boardLength';
+export * from './csvTemplate';
 export * from './measurements';
 export * from './openingHours';
 export * from './profileForm';
@@ -6,6 +7,7 @@ export * from './profileSchemas';
 export * from './quoteRental';
 export * from './rankRentalShops';
 export * from './recommendEquipment';
+export * from './rentalDays';
 export * from './rentalPrices';
 export * from './shopFilters';
 export * from './shopSchemas';
