@@ -5,6 +5,7 @@ import type { ApiInstance } from '@traccia/api/src/http/server';
 import { usernameSchema, type AuthResult } from '@traccia/domain/accounts';
 import { z } from 'zod';
 import { TEST_LOGINS } from '../seed/testLogins';
+import { drawCameraStill } from './drawCameraStill';
 import type { DevClock } from './devClock';
 import type { FakePushSender } from './FakePushSender';
 import type { CaughtMail } from './mailCatcher';
@@ -30,6 +31,13 @@ export function registerDevRoutes(
     await clock.advanceTo(request.body.time);
     return { time: clock.getTime() };
   });
+
+  app.get(
+    '/dev/cameras/:name.jpg',
+    { schema: { params: z.object({ name: z.string() }) } },
+    async (request, reply) =>
+      reply.type('image/jpeg').send(await drawCameraStill(request.params.name)),
+  );
 
   app.get('/dev/logins', async () => TEST_LOGINS);
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { geoPointSchema } from '../geo';
+import { routeOutlineSchema } from '../journal/outline';
 import { sessionAnalysisSchema } from './analysisSchemas';
 
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
@@ -17,7 +17,7 @@ function isTimeZone(timeZone: string): boolean {
 
 const instantSchema = z.iso
   .datetime()
-  .refine((instant) => Date.parse(instant) >= 0, 'Expected a time in 1970 or later');
+  .refine((instant) => instant >= '1970' && instant < '2200', 'Expected a year from 1970 to 2199');
 
 const timeRangeSchema = z
   .object({ startT: z.number().nonnegative(), endT: z.number().nonnegative() })
@@ -86,10 +86,6 @@ export const photoFieldsSchema = z
   });
 export type PhotoFields = z.infer<typeof photoFieldsSchema>;
 
-/** Polylines of the route, without drives. */
-export const routeThumbnailSchema = z.array(z.array(geoPointSchema));
-export type RouteThumbnail = z.infer<typeof routeThumbnailSchema>;
-
 /** A session as the server stores it, without its track. */
 export const syncedSessionSchema = z.object({
   ...recordingShape,
@@ -99,7 +95,7 @@ export const syncedSessionSchema = z.object({
   timeZone: z.string(),
   localDate: z.iso.date(),
   analysis: sessionAnalysisSchema,
-  thumbnail: routeThumbnailSchema,
+  outline: routeOutlineSchema,
   photos: z.array(photoSchema),
   ineligibleReason: ineligibleReasonSchema.nullable(),
 });

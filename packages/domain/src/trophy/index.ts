@@ -1,0 +1,3 @@
+export * from './pins';
+export * from './schemas';
+export * from './seasons';
