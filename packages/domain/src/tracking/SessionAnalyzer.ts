@@ -1,0 +1,173 @@
+import type { GeoPoint } from '../geo';
+import { MeasuredTrack } from './points/MeasuredTrack';
+import { findResortId } from './resort';
+import { classifyWaypoints } from './segments/classifyWaypoints';
+import { detectRideInProgress } from './segments/mappedRides';
+import { measureSpan } from './segments/measureSpan';
+import { isStop, type Span } from './segments/spans';
+import {
+  addSegmentStats,
+  EMPTY_STATS,
+  SUSPECT_SPEED_KMH,
+  type MeasuredSegment,
+} from './statistics';
+import { calculateRecordingS, createTimeline } from './timeline';
+import type { TrailIndex } from './trailIndex/TrailIndex';
+import type { AnalyzedSession, Run, Segment, SessionStats, TimeRange, TrackPoint } from './types';
+
+/** Segments are settled at a checkpoint, after at least this many further waypoints. */
+const MIN_CHECKPOINT_INTERVAL = 48;
+/** A lift ride is final once this many waypoints follow it. */
+const SETTLED_RIDE_MARGIN = 12;
+/** The current speed is 0 once the last point is older than this. */
+const MAX_SPEED_AGE_MS = 15_000;
+
+export interface LiveSnapshot {
+  stats: SessionStats;
+  currentSpeedKmh: number;
+  /** The newest point that passed the filter. */
+  lastPoint: TrackPoint | null;
+  /** A lift ride shows here from its start, and counts in `stats` when it nears the top. */
+  currentSegment: Segment | null;
+  /** The latest run before `currentSegment`. */
+  lastRun: Run | null;
+  /** The session's `startT` until the skier moves. */
+  lastMovementT: number;
+}
+
+/**
+ * The incremental analysis of one session. Segments up to the last finished lift ride are settled,
+ * and only the open ones after it are classified again, so a point costs the same all day.
+ * Checkpoints depend on the points alone, so batches and snapshots never change a result.
+ */
+export class SessionAnalyzer {
+  private readonly track: MeasuredTrack;
+  private readonly pauses: TimeRange[] = [];
+  private readonly settledSegments: MeasuredSegment[] = [];
+  private settledStats = EMPTY_STATS;
+  /** Indexes of waypoints. */
+  private openStart = 0;
+  private nextCheckpoint = MIN_CHECKPOINT_INTERVAL;
+
+  constructor(
+    private readonly startT: number,
+    private readonly trailIndex: TrailIndex,
+  ) {
+    this.track = new MeasuredTrack(trailIndex);
+  }
+
+  /** `points` can be in any order. Those older than the session or inside a pause are dropped. */
+  addPoints(points: readonly TrackPoint[]): void {
+    const sortedPoints = points.filter(({ t }) => t >= this.startT).sort((a, b) => a.t - b.t);
+    for (const point of sortedPoints) {
+      const isPaused = this.pauses.some(({ startT, endT }) => point.t > startT && point.t < endT);
+      if (!isPaused) this.track.addPoint(point);
+    }
+  }
+
+  /** To restore a session, call `pause` and `resume` for each pause and then add the points. */
+  pause(t: number): void {
+    if (this.pauses.at(-1)?.endT !== Infinity) this.pauses.push({ startT: t, endT: Infinity });
+  }
+
+  resume(t: number): void {
+    const lastPause = this.pauses.at(-1);
+    if (lastPause?.endT === Infinity) lastPause.endT = t;
+  }
+
+  getSnapshot(nowT: number): LiveSnapshot {
+    const openSegments = this.update();
+    const lastSample = this.track.samples.at(-1);
+    const currentSegment = this.findCurrentSegment(openSegments);
+    const isLastRun = ({ segment }: MeasuredSegment): boolean =>
+      segment.type === 'run' && segment !== currentSegment;
+    const lastRun = openSegments.findLast(isLastRun) ?? this.settledSegments.findLast(isLastRun);
+    const hasSpeed =
+      lastSample &&
+      nowT - lastSample.t <= MAX_SPEED_AGE_MS &&
+      this.pauses.at(-1)?.endT !== Infinity;
+    return {
+      stats: this.calculateStats(openSegments, nowT),
+      currentSpeedKmh: hasSpeed ? lastSample.speedKmh : 0,
+      lastPoint: this.track.lastPoint,
+      currentSegment,
+      lastRun: lastRun?.segment.type === 'run' ? lastRun.segment : null,
+      lastMovementT: this.findLastMovementT(),
+    };
+  }
+
+  /** The route so far, with about one point every 5 seconds of movement. */
+  getRoute(): GeoPoint[] {
+    this.track.update(this.pauses);
+    return this.track.waypoints.slice();
+  }
+
+  /** The complete analysis of the session if it ended at `endT`. More points can follow. */
+  getAnalysis(endT: number): AnalyzedSession {
+    const openSegments = this.update();
+    const measuredSegments = [...this.settledSegments, ...openSegments];
+    const segments = measuredSegments.map(({ segment }) => segment);
+    const stats = this.calculateStats(openSegments, endT);
+    return {
+      stats,
+      segments: createTimeline(segments, this.getTimeRange(endT)),
+      resortId: findResortId(this.track.waypoints, measuredSegments, this.trailIndex),
+      isSuspect: stats.maxSpeedKmh > SUSPECT_SPEED_KMH,
+      route: this.track.samples.slice(),
+    };
+  }
+
+  /** Processes the points added since the last call, and returns the open segments. */
+  private update(): MeasuredSegment[] {
+    this.track.update(this.pauses);
+    while (this.nextCheckpoint < this.track.settledWaypointCount) this.settleSegments();
+    const { waypoints } = this.track;
+    return this.classifyOpenRange(waypoints.length - 1).map((span) => measureSpan(waypoints, span));
+  }
+
+  private classifyOpenRange(end: number): Span[] {
+    return classifyWaypoints(this.track.waypoints, { start: this.openStart, end }, this.trailIndex);
+  }
+
+  private settleSegments(): void {
+    const checkpoint = this.nextCheckpoint;
+    const spans = this.classifyOpenRange(checkpoint);
+    const lastRideIndex = spans.findLastIndex(
+      ({ kind, end }) => kind === 'lift' && end <= checkpoint - SETTLED_RIDE_MARGIN,
+    );
+    const segments = spans
+      .slice(0, lastRideIndex + 1)
+      .map((span) => measureSpan(this.track.waypoints, span));
+    this.settledSegments.push(...segments);
+    this.settledStats = addSegmentStats(this.settledStats, segments);
+    this.openStart = spans[lastRideIndex]?.end ?? this.openStart;
+    // The interval grows with the open range, which keeps a day without lifts linear in time.
+    this.nextCheckpoint += Math.max(MIN_CHECKPOINT_INTERVAL, (checkpoint - this.openStart) >> 1);
+  }
+
+  private getTimeRange(endT: number): TimeRange {
+    return { startT: this.startT, endT: Math.max(endT, this.track.lastPoint?.t ?? this.startT) };
+  }
+
+  private calculateStats(openSegments: readonly MeasuredSegment[], endT: number): SessionStats {
+    return {
+      ...addSegmentStats(this.settledStats, openSegments),
+      durationS: calculateRecordingS(this.getTimeRange(endT), this.pauses),
+    };
+  }
+
+  private findCurrentSegment(openSegments: readonly MeasuredSegment[]): Segment | null {
+    const last = openSegments.at(-1);
+    if (!last || last.segment.type === 'lift') return last?.segment ?? null;
+    const { waypoints } = this.track;
+    const ride = detectRideInProgress(waypoints, { start: last.span.start, end: last.span.end });
+    return ride ? measureSpan(waypoints, ride).segment : last.segment;
+  }
+
+  private findLastMovementT(): number {
+    const lastMovement = this.track.waypoints.findLast(
+      (waypoint) => waypoint.stepS > 0 && !waypoint.followsBreak && !isStop(waypoint),
+    );
+    return lastMovement?.t ?? this.startT;
+  }
+}

@@ -1,0 +1,16 @@
+import { SessionAnalyzer } from './SessionAnalyzer';
+import type { TrailIndex } from './trailIndex/TrailIndex';
+import type { AnalyzedSession, Recording } from './types';
+
+/** Analyses the part of `recording` that its trim keeps. */
+export function analyzeSession(recording: Recording, trailIndex: TrailIndex): AnalyzedSession {
+  const startT = Math.max(recording.startT, recording.trim?.startT ?? -Infinity);
+  const endT = Math.min(recording.endT, recording.trim?.endT ?? Infinity);
+  const analyzer = new SessionAnalyzer(startT, trailIndex);
+  for (const pause of [...recording.pauses].sort((a, b) => a.startT - b.startT)) {
+    analyzer.pause(pause.startT);
+    analyzer.resume(pause.endT);
+  }
+  analyzer.addPoints(recording.points.filter(({ t }) => t <= endT));
+  return analyzer.getAnalysis(endT);
+}

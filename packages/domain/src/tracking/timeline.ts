@@ -1,0 +1,47 @@
+import type { Segment, TimeRange } from './types';
+
+/** A session whose points start or end within this time of its own ends has no idle time there. */
+const MAX_EDGE_GAP_MS = 15_000;
+
+function createIdleSegment(startT: number, endT: number): Segment {
+  return { type: 'idle', startT, endT, distanceM: 0 };
+}
+
+/** Extends adjacent `segments` to cover `range`, and merges equal neighbours that have no name. */
+export function createTimeline(segments: readonly Segment[], range: TimeRange): Segment[] {
+  const firstT = segments[0]?.startT ?? range.endT;
+  const lastT = segments.at(-1)?.endT ?? range.endT;
+  const paddedSegments = [...segments];
+  if (firstT - range.startT > (segments.length > 0 ? MAX_EDGE_GAP_MS : 0)) {
+    paddedSegments.unshift(createIdleSegment(range.startT, firstT));
+  }
+  if (range.endT - lastT > MAX_EDGE_GAP_MS)
+    paddedSegments.push(createIdleSegment(lastT, range.endT));
+
+  const timeline: Segment[] = [];
+  for (const segment of paddedSegments) {
+    const previous = timeline.at(-1);
+    if (previous?.type === segment.type && segment.type !== 'lift' && segment.type !== 'run') {
+      previous.endT = segment.endT;
+      previous.distanceM += segment.distanceM;
+    } else {
+      timeline.push({ ...segment });
+    }
+  }
+  if (timeline.length > 0) {
+    timeline[0]!.startT = range.startT;
+    timeline.at(-1)!.endT = range.endT;
+  }
+  return timeline;
+}
+
+/** The seconds of `range` that no pause covers. `pauses` are in time order. */
+export function calculateRecordingS(range: TimeRange, pauses: readonly TimeRange[]): number {
+  let recordingMs = 0;
+  let startT = range.startT;
+  for (const pause of pauses) {
+    recordingMs += Math.max(0, Math.min(pause.startT, range.endT) - startT);
+    startT = Math.max(startT, pause.endT);
+  }
+  return Math.round((recordingMs + Math.max(0, range.endT - startT)) / 1000);
+}
