@@ -1,7 +1,9 @@
 import type { SeedContext } from './SeedContext';
+import { seedResorts } from './seedResorts';
 import { seedUsers } from './seedUsers';
 
 /** Runs on every start of the dev API, so each step is idempotent. */
 export async function seedDatabase(context: SeedContext): Promise<void> {
   await seedUsers(context);
+  await seedResorts(context);
 }

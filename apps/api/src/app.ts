@@ -1,8 +1,10 @@
 import { registerAccountRoutes } from './accounts/routes';
 import { registerAuthentication } from './auth/authentication';
 import { registerAuthRoutes } from './auth/routes';
+import { registerConditionRoutes } from './conditions/routes';
 import type { AppDependencies } from './dependencies';
 import { createServer, type ApiInstance, type ServerOptions } from './http/server';
+import { registerResortRoutes } from './resorts/routes';
 
 export async function buildApp(
   dependencies: AppDependencies,
@@ -13,5 +15,7 @@ export async function buildApp(
 
   registerAuthRoutes(app, dependencies);
   registerAccountRoutes(app, dependencies);
+  registerResortRoutes(app, dependencies);
+  registerConditionRoutes(app, dependencies);
   return app;
 }

@@ -1,4 +1,4 @@
-import CheapRuler from 'cheap-ruler';
+import { calculateDistanceM } from '../geo';
 import type { MappedSlope } from './features';
 
 /** A named slope's ways are often interrupted where it crosses another slope. */
@@ -26,9 +26,7 @@ function canBeSameSlope(a: MappedSlope, b: MappedSlope): boolean {
 }
 
 function measureGapM(upper: MappedSlope, lower: MappedSlope): number {
-  const end = upper.geometry.at(-1)!;
-  const start = lower.geometry[0]!;
-  return new CheapRuler(end.lat, 'meters').distance([end.lon, end.lat], [start.lon, start.lat]);
+  return calculateDistanceM(upper.geometry.at(-1)!, lower.geometry[0]!);
 }
 
 /** The pairs of ways where one can continue the other, longest first. */

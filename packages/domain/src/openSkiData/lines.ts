@@ -1,6 +1,4 @@
-import CheapRuler from 'cheap-ruler';
-import simplify from 'simplify-js';
-import type { GeoPoint } from '../geo';
+import { calculateLineLengthM, simplifyLine, type GeoPoint } from '../geo';
 
 /** A GeoJSON position: longitude, latitude and, in most exports, altitude. */
 export type Position = [lon: number, lat: number, ...altM: number[]];
@@ -12,7 +10,6 @@ export interface MappedLine {
   lastAltM: number | null;
 }
 
-const METERS_PER_DEGREE = 111_320;
 const SIMPLIFY_TOLERANCE_M = 1.5;
 /** Altitudes come from a terrain model, which can tilt a level line by this much. */
 const ALTITUDE_ERROR_M = 5;
@@ -38,15 +35,13 @@ function orientPositions(positions: Position[], direction: 'up' | 'down'): Posit
 /** Orients, measures and simplifies a line of at least two positions. */
 export function createMappedLine(source: Position[], direction: 'up' | 'down'): MappedLine {
   const positions = orientPositions(source, direction);
-  const referenceLat = positions[0]?.[1] ?? 0;
-  const lonRatio = Math.cos((referenceLat * Math.PI) / 180);
-  const projected = positions.map(([lon, lat]) => ({ x: lon * lonRatio, y: lat }));
-  const ruler = new CheapRuler(referenceLat, 'meters');
+  const points = positions.map(([lon, lat]) => ({
+    lat: roundCoordinate(lat),
+    lon: roundCoordinate(lon),
+  }));
   return {
-    geometry: simplify(projected, SIMPLIFY_TOLERANCE_M / METERS_PER_DEGREE, true).map(
-      ({ x, y }) => ({ lat: roundCoordinate(y), lon: roundCoordinate(x / lonRatio) }),
-    ),
-    lengthM: Math.round(ruler.lineDistance(positions.map(([lon, lat]) => [lon, lat]))),
+    geometry: simplifyLine(points, SIMPLIFY_TOLERANCE_M),
+    lengthM: Math.round(calculateLineLengthM(points)),
     firstAltM: getAltitude(positions[0]),
     lastAltM: getAltitude(positions.at(-1)),
   };

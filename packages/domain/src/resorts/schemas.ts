@@ -37,7 +37,7 @@ export const resortSchema = z.object({
   summitAltM: z.number().int().nullable(),
   timeZone: z.string(),
   liftCounts: liftCountsSchema,
-  /** When a lift's or a slope's status was last reported. */
+  /** When a lift's status was last reported. */
   statusUpdatedAt: z.iso.datetime().nullable(),
   /** At the summit, or at the base where the summit has no forecast. */
   weather: z

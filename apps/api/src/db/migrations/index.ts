@@ -1,6 +1,10 @@
 import type { Migration } from 'kysely';
 import { accountsMigration } from './001_accounts';
+import { resortsMigration } from './002_resorts';
+import { conditionsMigration } from './004_conditions';
 
 export const migrations: Record<string, Migration> = {
   '001_accounts': accountsMigration,
+  '002_resorts': resortsMigration,
+  '004_conditions': conditionsMigration,
 };

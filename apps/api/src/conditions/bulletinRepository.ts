@@ -1,0 +1,100 @@
+import type { Bulletin, DangerLevel } from '@traccia/domain/conditions';
+import { sql, type Insertable, type Selectable } from 'kysely';
+import type { Database } from '../db/database';
+import { createResortNotFoundError } from '../resorts/repository';
+import type { ConditionTables } from './tables';
+
+type BulletinTable = ConditionTables['bulletins'];
+
+export type RegionalBulletin = Bulletin & { regionIds: string[] };
+export type BulletinContent = Omit<RegionalBulletin, 'id' | 'dangerLevel'>;
+export type PublishedBulletin = BulletinContent & { externalId: string };
+
+export function mapBulletinRow(row: Selectable<BulletinTable>): RegionalBulletin {
+  const { externalId, ...bulletin } = row;
+  return {
+    ...bulletin,
+    dangerLevel: Math.max(...row.ratings.map(({ dangerLevel }) => dangerLevel)) as DangerLevel,
+    issuedAt: row.issuedAt.toISOString(),
+    validFrom: row.validFrom.toISOString(),
+    validUntil: row.validUntil.toISOString(),
+  };
+}
+
+export function createBulletinRow(content: BulletinContent): Insertable<BulletinTable> {
+  return {
+    ...content,
+    ratings: JSON.stringify(content.ratings),
+    problems: JSON.stringify(content.problems),
+    issuedAt: new Date(content.issuedAt),
+    validFrom: new Date(content.validFrom),
+    validUntil: new Date(content.validUntil),
+  };
+}
+
+/** A correction is a later bulletin for the same region that ends at the same time. */
+function isCorrected(
+  bulletin: RegionalBulletin,
+  regionId: string,
+  others: RegionalBulletin[],
+): boolean {
+  return others.some(
+    ({ regionIds, validUntil, issuedAt }) =>
+      regionIds.includes(regionId) &&
+      validUntil === bulletin.validUntil &&
+      issuedAt > bulletin.issuedAt,
+  );
+}
+
+/** The bulletins of a resort's regions that are current or upcoming, and the last to expire. */
+export async function findResortBulletins(
+  db: Database,
+  resortId: string,
+  now: Date,
+): Promise<Bulletin[]> {
+  const resort = await db
+    .selectFrom('resorts')
+    .select('avalancheRegionIds')
+    .where('id', '=', resortId)
+    .executeTakeFirst();
+  if (!resort) throw createResortNotFoundError(resortId);
+
+  const regionIds = resort.avalancheRegionIds;
+  const inRegions = db.selectFrom('bulletins').where(sql<boolean>`region_ids && ${regionIds}`);
+  const lastExpiry = inRegions
+    .select((eb) => eb.fn.max('validUntil').as('validUntil'))
+    .where('validUntil', '<=', now);
+  const rows = await inRegions
+    .selectAll()
+    .where('validUntil', '>=', sql<Date>`coalesce(${lastExpiry}, ${now})`)
+    .orderBy('validFrom')
+    .orderBy('id')
+    .execute();
+
+  const bulletins = rows.map(mapBulletinRow);
+  return bulletins.filter((bulletin) =>
+    bulletin.regionIds.some(
+      (id) => regionIds.includes(id) && !isCorrected(bulletin, id, bulletins),
+    ),
+  );
+}
+
+/** Returns false, and changes nothing, when a later issue of the bulletin is stored. */
+export async function savePublishedBulletin(
+  db: Database,
+  bulletin: PublishedBulletin,
+): Promise<boolean> {
+  const row = createBulletinRow(bulletin);
+  const savedRow = await db
+    .insertInto('bulletins')
+    .values(row)
+    .onConflict((conflict) =>
+      conflict
+        .columns(['externalId', 'validUntil'])
+        .doUpdateSet(row)
+        .where('bulletins.issuedAt', '<=', row.issuedAt),
+    )
+    .returning('id')
+    .executeTakeFirst();
+  return savedRow !== undefined;
+}

@@ -1,0 +1,84 @@
+import {
+  bulletinListSchema,
+  cameraListSchema,
+  snowReportSchema,
+  weatherPointSchema,
+  weatherSchema,
+} from '@traccia/domain/conditions';
+import { z } from 'zod';
+import type { AppDependencies } from '../dependencies';
+import type { ApiInstance } from '../http/server';
+import { assertResortExists, getResortRevision } from '../resorts/repository';
+import { ResponseCache } from '../resorts/responseCache';
+import { resortParamsSchema } from '../resorts/routes';
+import { findResortBulletins } from './bulletinRepository';
+import { findCameras } from './cameraRepository';
+import { findSnowReport, findWeather } from './reportRepository';
+
+export const weatherQuerySchema = z.object({ point: weatherPointSchema });
+
+export function registerConditionRoutes(app: ApiInstance, { db, clock }: AppDependencies): void {
+  const cache = new ResponseCache();
+
+  app.get(
+    '/resorts/:id/weather',
+    {
+      schema: {
+        summary: 'Get the forecast at the base or the summit, or null without one',
+        params: resortParamsSchema,
+        querystring: weatherQuerySchema,
+        response: { 200: weatherSchema.nullable() },
+      },
+    },
+    async ({ params: { id }, query: { point } }, reply) => {
+      const revision = await getResortRevision(db, id);
+      await cache.send(reply, `${id}/${point}@${revision}`, () => findWeather(db, id, point));
+    },
+  );
+
+  app.get(
+    '/resorts/:id/snow',
+    {
+      schema: {
+        summary: 'Get the snow report, or null without one',
+        params: resortParamsSchema,
+        response: { 200: snowReportSchema.nullable() },
+      },
+    },
+    async ({ params: { id } }, reply) => {
+      const revision = await getResortRevision(db, id);
+      await cache.send(reply, `${id}/snow@${revision}`, () => findSnowReport(db, id));
+    },
+  );
+
+  app.get(
+    '/resorts/:id/cameras',
+    {
+      schema: {
+        summary: "List a resort's cameras",
+        params: resortParamsSchema,
+        response: { 200: cameraListSchema },
+      },
+    },
+    async ({ params: { id } }, reply) => {
+      await assertResortExists(db, id);
+      reply.header('cache-control', 'no-cache');
+      return findCameras(db, id);
+    },
+  );
+
+  app.get(
+    '/resorts/:id/bulletins',
+    {
+      schema: {
+        summary: 'List the current, upcoming and last expired avalanche bulletins',
+        params: resortParamsSchema,
+        response: { 200: bulletinListSchema },
+      },
+    },
+    ({ params: { id } }, reply) => {
+      reply.header('cache-control', 'no-cache');
+      return findResortBulletins(db, id, new Date(clock.getTime()));
+    },
+  );
+}
