@@ -1,4 +1,3 @@
-export * from './calendar';
 export * from './days';
 export * from './outline';
 export * from './records';

@@ -1,7 +1,7 @@
 import simplify from 'simplify-js';
 import { z } from 'zod';
 import { geoPointSchema, type GeoPoint } from '../geo';
-import type { AnalyzedSession } from '../tracking';
+import { type AnalyzedSession, sliceRoute } from '../tracking';
 
 /** The largest deviation of an outline from its route, as a fraction of the route's extent. */
 const RELATIVE_TOLERANCE = 1 / 250;
@@ -48,7 +48,7 @@ export function createRouteOutline({
 }: Pick<AnalyzedSession, 'route' | 'segments'>): RouteOutline {
   const lines = segments
     .filter((segment) => segment.type === 'run')
-    .map((run) => route.filter(({ t }) => t >= run.startT && t <= run.endT))
+    .map((run) => sliceRoute(route, run))
     .filter((line) => line.length >= 2);
   return fitLinesToBox(lines, 1, 1).map((projectedLine, lineIndex) => {
     const keptPoints = new Set(simplify(projectedLine, RELATIVE_TOLERANCE));

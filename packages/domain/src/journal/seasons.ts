@@ -1,4 +1,4 @@
-import { getSeasonDayIndex, getSeasonStartYear } from './calendar';
+import { countDaysBetween, getSkiSeason, getSkiSeasonDates } from '../time';
 import type { JournalSession, TrackedDay } from './days';
 import { groupBy } from './groupBy';
 
@@ -11,11 +11,16 @@ export interface Totals {
   maxSpeedKmh: number;
 }
 
-export interface SkiSeason<Session extends JournalSession = JournalSession> {
+export interface JournalSeason<Session extends JournalSession = JournalSession> {
   startYear: number;
   totals: Totals;
   /** The latest day comes first. */
   days: TrackedDay<Session>[];
+}
+
+/** The number of days from the start of the ski season to `localDate`; 0 for 1 July. */
+export function getSeasonDayIndex(localDate: string): number {
+  return countDaysBetween(getSkiSeasonDates(getSkiSeason(localDate)).startDate, localDate);
 }
 
 export function calculateTotals(days: readonly TrackedDay[]): Totals {
@@ -34,8 +39,8 @@ export function calculateTotals(days: readonly TrackedDay[]): Totals {
 /** `days` and the result both have the latest first. */
 export function groupDaysIntoSeasons<Session extends JournalSession>(
   days: readonly TrackedDay<Session>[],
-): SkiSeason<Session>[] {
-  return [...groupBy(days, (day) => getSeasonStartYear(day.localDate))].map(
+): JournalSeason<Session>[] {
+  return [...groupBy(days, (day) => getSkiSeason(day.localDate))].map(
     ([startYear, seasonDays]) => ({
       startYear,
       totals: calculateTotals(seasonDays),
@@ -50,12 +55,12 @@ export function groupDaysIntoSeasons<Session extends JournalSession>(
  * compared with the same part of the previous one.
  */
 export function calculateVerticalChange(
-  season: SkiSeason,
-  seasons: readonly SkiSeason[],
+  season: JournalSeason,
+  seasons: readonly JournalSeason[],
   currentDate: string,
 ): number | null {
   const previousDays = seasons.find(({ startYear }) => startYear === season.startYear - 1)?.days;
-  const isUnderWay = season.startYear === getSeasonStartYear(currentDate);
+  const isUnderWay = season.startYear === getSkiSeason(currentDate);
   const lastDayIndex = isUnderWay ? getSeasonDayIndex(currentDate) : Infinity;
   const { verticalM: previousVerticalM } = calculateTotals(
     (previousDays ?? []).filter((day) => getSeasonDayIndex(day.localDate) <= lastDayIndex),

@@ -1,6 +1,6 @@
-import { addCalendarDays, getSeasonDayIndex, getWeekStartDate } from './calendar';
+import { addDays, getWeekStart } from '../time';
 import { groupBy } from './groupBy';
-import { calculateTotals, type SkiSeason, type Totals } from './seasons';
+import { calculateTotals, getSeasonDayIndex, type JournalSeason, type Totals } from './seasons';
 
 export const TREND_METRICS = ['verticalM', 'distanceM', 'maxSpeedKmh', 'dayCount'] as const;
 export type TrendMetric = (typeof TREND_METRICS)[number];
@@ -21,8 +21,8 @@ export interface SeasonProgressPoint {
  * Every week from the season's first tracked day to its last, in time order. Empty weeks are
  * added in front until there are `minWeekCount`.
  */
-export function listWeeks(season: SkiSeason, minWeekCount: number): Week[] {
-  const daysByWeek = groupBy(season.days, (day) => getWeekStartDate(day.localDate));
+export function listWeeks(season: JournalSeason, minWeekCount: number): Week[] {
+  const daysByWeek = groupBy(season.days, (day) => getWeekStart(day.localDate));
   const startDates = [...daysByWeek.keys()];
   const firstStartDate = startDates.at(-1);
   let startDate = startDates[0];
@@ -32,14 +32,14 @@ export function listWeeks(season: SkiSeason, minWeekCount: number): Week[] {
   const weeks: Week[] = [];
   while (startDate >= firstStartDate || weeks.length < minWeekCount) {
     weeks.unshift({ startDate, totals: calculateTotals(daysByWeek.get(startDate) ?? []) });
-    startDate = addCalendarDays(startDate, -7);
+    startDate = addDays(startDate, -7);
   }
   return weeks;
 }
 
 /** The season's total (for speed, its maximum) after each tracked day, in time order. */
 export function calculateSeasonProgress(
-  season: SkiSeason,
+  season: JournalSeason,
   metric: TrendMetric,
 ): SeasonProgressPoint[] {
   let value = 0;

@@ -45,10 +45,11 @@ export const createJournalTables = `
     user_id TEXT NOT NULL,
     id TEXT NOT NULL,
     session_id TEXT NOT NULL,
-    lat REAL NOT NULL,
-    lon REAL NOT NULL,
+    lat REAL, -- NULL for a photo taken before the first point
+    lon REAL,
     taken_t INTEGER NOT NULL,
     path TEXT, -- NULL until the file of a restored photo is downloaded
+    remote_key TEXT, -- NULL until the photo is uploaded
     PRIMARY KEY (user_id, id),
     FOREIGN KEY (user_id, session_id) REFERENCES sessions ON DELETE CASCADE
   );
@@ -67,6 +68,6 @@ export const createJournalTables = `
 
   CREATE TABLE sync_cursors (
     user_id TEXT PRIMARY KEY,
-    cursor TEXT NOT NULL
+    cursor INTEGER NOT NULL
   );
 `;

@@ -1,0 +1,61 @@
+import { createRouteOutline } from '@traccia/domain/journal';
+import type { IneligibleReason, SessionSource } from '@traccia/domain/sessions';
+import { getLocalDate } from '@traccia/domain/time';
+import { type AnalyzedSession, encodeTrack, type Recording } from '@traccia/domain/tracking';
+import { type SavedPhoto, upsertPhoto } from '../../db/repositories/photoRepository';
+import { upsertRoute } from '../../db/repositories/routeRepository';
+import { replaceSegments } from '../../db/repositories/segmentRepository';
+import { upsertSession } from '../../db/repositories/sessionRepository';
+import { enqueueOperation } from '../../db/repositories/syncRepository';
+import type { SqlConnection } from '../../platform/storage';
+
+export interface NewSession {
+  id: string;
+  userId: string;
+  source: SessionSource;
+  recording: Recording;
+  analysis: AnalyzedSession;
+  /** The resort's time zone, or the device's without a resort. */
+  timeZone: string;
+  resortName: string | null;
+  hasMockLocation: boolean;
+  /** The journal owns these files once the session is saved. */
+  photos: readonly (Pick<SavedPhoto, 'id' | 'lat' | 'lon' | 'takenT'> & { path: string })[];
+}
+
+function findIneligibleReason(session: NewSession): IneligibleReason | null {
+  if (session.source === 'imported') return 'imported';
+  if (session.hasMockLocation) return 'mock_location';
+  return session.analysis.isSuspect ? 'suspect' : null;
+}
+
+/** Inserts the session's rows and queues its uploads. */
+export async function insertNewSession(sql: SqlConnection, session: NewSession): Promise<void> {
+  const { id: sessionId, userId, recording, analysis } = session;
+  await upsertSession(sql, userId, {
+    id: sessionId,
+    startT: recording.startT,
+    endT: recording.endT,
+    localDate: getLocalDate(recording.startT, session.timeZone),
+    timeZone: session.timeZone,
+    resortId: analysis.resortId,
+    resortName: session.resortName,
+    stats: analysis.stats,
+    isSuspect: analysis.isSuspect,
+    source: session.source,
+    hasMockLocation: session.hasMockLocation,
+    ineligibleReason: findIneligibleReason(session),
+  });
+  await upsertRoute(sql, userId, sessionId, {
+    pauses: recording.pauses,
+    trim: recording.trim,
+    outline: createRouteOutline(analysis),
+    track: encodeTrack(recording.points),
+  });
+  await replaceSegments(sql, userId, sessionId, analysis.segments);
+  await enqueueOperation(sql, userId, { type: 'uploadSession', sessionId, targetId: sessionId });
+  for (const photo of session.photos) {
+    await upsertPhoto(sql, userId, { ...photo, sessionId, remoteKey: null });
+    await enqueueOperation(sql, userId, { type: 'uploadPhoto', sessionId, targetId: photo.id });
+  }
+}
