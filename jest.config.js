@@ -41,6 +41,7 @@ module.exports = {
       displayName: 'mobile',
       rootDir: 'apps/mobile',
       preset: 'jest-expo',
+      setupFiles: [`${__dirname}/dev/testing/mobile/setUpJest.js`],
       testMatch: ['**/*.test.ts?(x)'],
       transformIgnorePatterns: [
         createIgnorePattern([...ES_MODULE_PACKAGES, ...REACT_NATIVE_PACKAGES]),

@@ -1,0 +1,34 @@
+import { Component, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from './EmptyState';
+import { Screen, ScrollContent } from './Screen';
+
+function CrashState({ onRetry }: { onRetry(): void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <ScrollContent>
+        <EmptyState
+          icon="construct"
+          tone="warning"
+          title={t('common.errors.crashTitle')}
+          message={t('common.errors.crashMessage')}
+          action={{ label: t('common.retry'), onPress: onRetry }}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
+  override state = { hasError: false };
+
+  static getDerivedStateFromError(): { hasError: boolean } {
+    return { hasError: true };
+  }
+
+  override render(): ReactNode {
+    if (!this.state.hasError) return this.props.children;
+    return <CrashState onRetry={() => this.setState({ hasError: false })} />;
+  }
+}

@@ -1,0 +1,92 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+import { useTheme } from '../../hooks/useTheme';
+import { mapColors, spacing, type ColorToken, type Tone } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { TintedIcon } from './TintedIcon';
+import { Touchable } from './Touchable';
+
+interface RowContentProps {
+  title: string;
+  subtitle?: string;
+  subtitleColor?: ColorToken;
+  icon?: IconName;
+  tone?: Tone;
+  /** Takes the place of the icon. */
+  leading?: ReactNode;
+}
+
+function RowContent({ title, subtitle, subtitleColor, icon, tone, leading }: RowContentProps): ReactElement {
+  return (
+    <>
+      {leading ?? (icon && <TintedIcon name={icon} tone={tone} />)}
+      <View style={styles.texts}>
+        <Text variant="bodyStrong">{title}</Text>
+        {subtitle ? <Text variant="secondary" color={subtitleColor}>{subtitle}</Text> : null}
+      </View>
+    </>
+  );
+}
+
+interface ListRowProps extends RowContentProps {
+  /** Defaults to a chevron when the row can be pressed. */
+  trailing?: ReactNode;
+  onPress?(): void;
+  testID?: string;
+}
+
+/** A row of a `CardGroup` or `CardItem`. */
+export function ListRow({ trailing, onPress, testID, ...content }: ListRowProps): ReactElement {
+  const Container = onPress ? Touchable : View;
+  return (
+    <Container onPress={onPress} style={styles.row} testID={testID}>
+      <RowContent {...content} />
+      {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="onSurfaceVariant" />)}
+    </Container>
+  );
+}
+
+interface RadioRowProps extends RowContentProps {
+  isSelected: boolean;
+  onPress(): void;
+}
+
+export function RadioRow({ isSelected, onPress, ...content }: RadioRowProps): ReactElement {
+  return (
+    <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={styles.row}>
+      <RowContent {...content} />
+      <Icon name={isSelected ? 'checkmark-circle' : 'ellipse-outline'} size={24} color={isSelected ? 'primary' : 'onSurfaceVariant'} />
+    </Touchable>
+  );
+}
+
+interface SwitchRowProps extends RowContentProps {
+  isOn: boolean;
+  isDisabled?: boolean;
+  onChange(isOn: boolean): void;
+}
+
+export function SwitchRow({ isOn, isDisabled, onChange, ...content }: SwitchRowProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.row}>
+      <RowContent {...content} />
+      <Switch
+        aria-label={content.title}
+        value={isOn}
+        disabled={isDisabled}
+        onValueChange={onChange}
+        color={colors.primary}
+        thumbColor={mapColors.casing}
+        trackColor={{ true: colors.primary, false: colors.onSurfaceVariant }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 56, paddingVertical: spacing.md },
+  texts: { flex: 1 },
+});

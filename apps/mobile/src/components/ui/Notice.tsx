@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../hooks/useTheme';
+import { radii, spacing, TOUCH_TARGET_SIZE, type Tone } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface NoticeProps {
+  message: string;
+  icon?: IconName;
+  tone?: Tone;
+  action?: { label: string; onPress(): void };
+}
+
+/** A tinted line of status, such as stale content or a failed save. */
+export function Notice({ message, icon = 'alert-circle-outline', tone = 'warning', action }: NoticeProps): ReactElement {
+  const { foreground, background } = useTheme().tones[tone];
+  return (
+    <View role={tone === 'error' ? 'alert' : undefined} style={[styles.notice, { backgroundColor: background }]}>
+      <Icon name={icon} size={18} tint={foreground} />
+      <Text variant="secondary" style={[styles.message, { color: foreground }]}>{message}</Text>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <Text variant="secondaryStrong" style={{ color: foreground }}>{action.label}</Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.md, borderRadius: radii.control },
+  message: { flex: 1, paddingVertical: spacing.md },
+  action: { minHeight: TOUCH_TARGET_SIZE, minWidth: TOUCH_TARGET_SIZE, justifyContent: 'center', alignItems: 'center' },
+});

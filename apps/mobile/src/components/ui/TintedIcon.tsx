@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useTheme } from '../../hooks/useTheme';
+import type { Tone } from '../../theme';
+import { Icon, type IconName } from './Icon';
+
+interface TintedIconProps {
+  name: IconName;
+  tone?: Tone;
+  size?: number;
+}
+
+export function TintedIcon({ name, tone = 'primary', size = 38 }: TintedIconProps): ReactElement {
+  const { foreground, background } = useTheme().tones[tone];
+  return (
+    <View
+      style={{ width: size, height: size, borderRadius: size * 0.3, alignItems: 'center', justifyContent: 'center', backgroundColor: background }}
+    >
+      <Icon name={name} size={Math.round(size * 0.52)} tint={foreground} />
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { ErrorBoundary } from '../components/ui/ErrorBoundary';
+import { useUser } from '../hooks/useUser';
+import type { RootStackParamList } from './routes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+/** Every screen is a card: a native modal would cover the sheets and dialogs of `OverlayHost`. */
+export function RootStack(): ReactElement {
+  const user = useUser();
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+    >
+      <Stack.Screen name="Tabs" component={Tabs} />
+
+      {/* These close when the user changes, which returns to the prior screen after a 401. */}
+      {user && <Stack.Group navigationKey={user.id}>{null}</Stack.Group>}
+    </Stack.Navigator>
+  );
+}

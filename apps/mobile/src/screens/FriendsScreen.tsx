@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen, TabHeader } from '../components/ui';
+
+export function FriendsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <TabHeader title={t('common.tabs.Friends')} />
+    </Screen>
+  );
+}

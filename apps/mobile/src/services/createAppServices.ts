@@ -1,0 +1,19 @@
+import type { PlatformServices } from '../platform/PlatformServices';
+import { startProfileSync } from './account/profileSync';
+import { createCoreServices, type CoreServices } from './createCoreServices';
+
+export interface AppServices extends CoreServices {
+  /** Resolves when the first screen can be shown. It never rejects. */
+  ready: Promise<void>;
+}
+
+/** Creates and starts every service. It needs no React, because a background launch mounts no views. */
+export function createAppServices(platform: PlatformServices): AppServices {
+  const core = createCoreServices(platform);
+
+  const ready = core.restored.then(() => {
+    startProfileSync(core);
+  });
+
+  return { ...core, ready };
+}
