@@ -1,4 +1,5 @@
 import type { SeedContext } from './SeedContext';
+import { seedRentals } from './seedRentals';
 import { seedResorts } from './seedResorts';
 import { seedUsers } from './seedUsers';
 
@@ -6,4 +7,5 @@ import { seedUsers } from './seedUsers';
 export async function seedDatabase(context: SeedContext): Promise<void> {
   await seedUsers(context);
   await seedResorts(context);
+  await seedRentals(context);
 }

@@ -4,6 +4,7 @@ import { registerAuthRoutes } from './auth/routes';
 import { registerConditionRoutes } from './conditions/routes';
 import type { AppDependencies } from './dependencies';
 import { createServer, type ApiInstance, type ServerOptions } from './http/server';
+import { registerRentalRoutes } from './rentals/routes';
 import { registerResortRoutes } from './resorts/routes';
 
 export async function buildApp(
@@ -17,5 +18,6 @@ export async function buildApp(
   registerAccountRoutes(app, dependencies);
   registerResortRoutes(app, dependencies);
   registerConditionRoutes(app, dependencies);
+  registerRentalRoutes(app, dependencies);
   return app;
 }

@@ -63,9 +63,10 @@ function createBoardLength(
 
 export function calculateSkiLength(profile: SkierProfile): BoardLength {
   const { heightCm, weightKg, level, terrain } = profile;
+  const limitCm = Math.min(heightCm + MAX_SKI_LENGTH_OVER_HEIGHT_CM, MAX_SKI_LENGTH_CM);
   if (profile.ageGroup === 'child') {
     const lengthCm = heightCm * CHILD_HEIGHT_RATIO[level];
-    return createBoardLength(lengthCm, { type: 'childHeight' }, TOLERANCE_CM.child, heightCm);
+    return createBoardLength(lengthCm, { type: 'childHeight' }, TOLERANCE_CM.child, limitCm);
   }
 
   const levelOffsetCm = SKI_LEVEL_OFFSET_CM[level];
@@ -77,7 +78,7 @@ export function calculateSkiLength(profile: SkierProfile): BoardLength {
     heightCm + levelOffsetCm + terrainOffsetCm + weightOffsetCm,
     { type: 'height', levelOffsetCm, terrainOffsetCm, weightOffsetCm: Math.round(weightOffsetCm) },
     TOLERANCE_CM.ski,
-    Math.min(heightCm + MAX_SKI_LENGTH_OVER_HEIGHT_CM, MAX_SKI_LENGTH_CM),
+    limitCm,
   );
 }
 

@@ -1,5 +1,4 @@
-import { TZDate } from '@date-fns/tz';
-import { format, getISODay } from 'date-fns';
+import { countDaysBetween, getLocalDateTime, getWeekStart, type LocalDate } from '../time';
 import type { OpeningPeriod } from './shopSchemas';
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
@@ -16,9 +15,14 @@ export type OpeningStatus =
   | { type: 'open'; closes: string }
   | { type: 'closed'; opens: string; weekday: number; daysUntilOpen: number };
 
+export function getWeekday(date: LocalDate): number {
+  return countDaysBetween(getWeekStart(date), date) + 1;
+}
+
 export function getWeekTime(t: number, timeZone: string): WeekTime {
-  const date = new TZDate(t, timeZone);
-  return { weekday: getISODay(date), time: format(date, 'HH:mm') };
+  const { date, hour, minute } = getLocalDateTime(t, timeZone);
+  const time = [hour, minute].map((value) => String(value).padStart(2, '0')).join(':');
+  return { weekday: getWeekday(date), time };
 }
 
 /** The periods of one weekday, earliest first. */

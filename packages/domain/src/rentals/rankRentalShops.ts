@@ -1,7 +1,6 @@
 import CheapRuler from 'cheap-ruler';
-import { getISODay, parseISO } from 'date-fns';
 import type { GeoPoint } from '../geo';
-import { isClosedAllDay } from './openingHours';
+import { getWeekday, isClosedAllDay } from './openingHours';
 import type { Budget, RentalTrip } from './profileSchemas';
 import {
   isBoard,
@@ -141,7 +140,7 @@ export function rankRentalShops(
   const isUserAtResort =
     userPosition !== null &&
     findLiftDistance(userPosition, criteria, measureDistanceM).distanceM <= AT_RESORT_RADIUS_M;
-  const firstWeekday = getISODay(parseISO(trip.firstDate));
+  const firstWeekday = getWeekday(trip.firstDate);
 
   const ranking = shops
     .map((shop) => {

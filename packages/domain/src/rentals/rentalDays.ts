@@ -1,9 +1,6 @@
-import { TZDate } from '@date-fns/tz';
-import { addDays, format, parseISO } from 'date-fns';
 import { isReportStale, type SnowReport } from '../conditions';
+import { addDays, getLocalDate } from '../time';
 import type { RentalTrip } from './profileSchemas';
-
-const DATE_FORMAT = 'yyyy-MM-dd';
 
 export interface RentalSnowfall {
   /** Of the last 24 hours, when the rental includes today. */
@@ -21,16 +18,8 @@ export const NO_SNOWFALL: RentalSnowfall = {
   lastSnowDate: null,
 };
 
-export function getResortDate(t: number, timeZone: string): string {
-  return format(new TZDate(t, timeZone), DATE_FORMAT);
-}
-
-export function addDaysToDate(date: string, dayCount: number): string {
-  return format(addDays(parseISO(date), dayCount), DATE_FORMAT);
-}
-
 export function getLastRentalDate(trip: RentalTrip): string {
-  return addDaysToDate(trip.firstDate, trip.dayCount - 1);
+  return addDays(trip.firstDate, trip.dayCount - 1);
 }
 
 /** The snow that falls within the rental days. A missing or stale report counts as none. */
@@ -44,7 +33,7 @@ export function calculateRentalSnowfall(
   const lastDate = getLastRentalDate(trip);
   const isRentalDate = (date: string): boolean => date >= trip.firstDate && date <= lastDate;
   const snowDays = report.forecast.filter(({ date, snowCm }) => snowCm > 0 && isRentalDate(date));
-  const freshCm = isRentalDate(getResortDate(now.t, now.timeZone)) ? report.fresh24hCm : 0;
+  const freshCm = isRentalDate(getLocalDate(now.t, now.timeZone)) ? report.fresh24hCm : 0;
   const forecastCm = snowDays.reduce((sum, { snowCm }) => sum + snowCm, 0);
   const snowDates = snowDays.map(({ date }) => date).sort();
   return {

@@ -2,9 +2,11 @@ import type { Migration } from 'kysely';
 import { accountsMigration } from './001_accounts';
 import { resortsMigration } from './002_resorts';
 import { conditionsMigration } from './004_conditions';
+import { rentalsMigration } from './005_rentals';
 
 export const migrations: Record<string, Migration> = {
   '001_accounts': accountsMigration,
   '002_resorts': resortsMigration,
   '004_conditions': conditionsMigration,
+  '005_rentals': rentalsMigration,
 };
