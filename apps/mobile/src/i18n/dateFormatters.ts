@@ -1,10 +1,12 @@
-import { tz } from '@date-fns/tz';
 import type { Language } from '@traccia/domain/accounts';
-import { differenceInCalendarDays, format, parseISO } from 'date-fns';
+import { countDaysBetween, getLocalDate, getLocalDateTime } from '@traccia/domain/time';
+import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { it } from 'date-fns/locale/it';
+import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
 import type { Clock } from '../platform/system';
+import { padTwoDigits } from './quantityFormatters';
 
 const DATE_LOCALES = { en: enGB, it };
 
@@ -53,23 +55,34 @@ interface DateFormatterOptions {
   translate: TFunction;
 }
 
-export function createDateFormatters({ language, deviceTimeZone, clock, translate }: DateFormatterOptions): DateFormatters {
+export function createDateFormatters({
+  language,
+  deviceTimeZone,
+  clock,
+  translate,
+}: DateFormatterOptions): DateFormatters {
   const locale = DATE_LOCALES[language];
 
-  function formatInstant(t: number, pattern: string, timeZone = deviceTimeZone): string {
-    return format(t, pattern, { locale, in: tz(timeZone) });
+  function formatDate(date: string | number, style: DateStyle, timeZone = deviceTimeZone): string {
+    const localDate = typeof date === 'string' ? date : getLocalDate(date, timeZone);
+    return format(parseISO(localDate), DATE_PATTERNS[style], { locale });
+  }
+
+  function formatTime(t: number, timeZone = deviceTimeZone): string {
+    const { hour, minute } = getLocalDateTime(t, timeZone);
+    return `${padTwoDigits(hour)}:${padTwoDigits(minute)}`;
   }
 
   return {
-    formatDate: (date, style, timeZone) =>
-      typeof date === 'string'
-        ? format(parseISO(date), DATE_PATTERNS[style], { locale })
-        : formatInstant(date, DATE_PATTERNS[style], timeZone),
-    formatTime: (t, timeZone) => formatInstant(t, 'HH:mm', timeZone),
+    formatDate,
+    formatTime,
     formatRecentTime: (t, timeZone = deviceTimeZone) => {
-      const dayCount = Math.abs(differenceInCalendarDays(clock.getTime(), t, { in: tz(timeZone) }));
-      if (dayCount === 0) return formatInstant(t, 'HH:mm', timeZone);
-      return formatInstant(t, dayCount < 7 ? 'EEE HH:mm' : 'd MMM, HH:mm', timeZone);
+      const date = getLocalDate(t, timeZone);
+      const dayCount = Math.abs(countDaysBetween(date, getLocalDate(clock.getTime(), timeZone)));
+      const time = formatTime(t, timeZone);
+      if (dayCount === 0) return time;
+      if (dayCount < 7) return `${formatDate(date, 'weekdayAbbreviation')} ${time}`;
+      return `${formatDate(date, dayCount < 180 ? 'short' : 'dayMonthYear')}, ${time}`;
     },
     formatAge: (t) => {
       const minuteCount = Math.floor((clock.getTime() - t) / 60_000);

@@ -35,7 +35,7 @@ function createQuantity(value: string, unit: string): Quantity {
   return { value, unit, text: `${value} ${unit}` };
 }
 
-function padTwoDigits(value: number): string {
+export function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
@@ -51,7 +51,9 @@ function formatDuration(durationS: number): string {
   const totalS = Math.round(durationS);
   if (totalS > 0 && totalS < 60) return `${totalS} s`;
   const minutes = Math.round(totalS / 60);
-  return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)}h ${padTwoDigits(minutes % 60)}`;
+  return minutes < 60
+    ? `${minutes} min`
+    : `${Math.floor(minutes / 60)}h ${padTwoDigits(minutes % 60)}`;
 }
 
 export function createQuantityFormatters(language: Language, units: Units): QuantityFormatters {
@@ -62,10 +64,11 @@ export function createQuantityFormatters(language: Language, units: Units): Quan
     const numberFormat = (numberFormats[fractionDigitCount] ??= new Intl.NumberFormat(language, {
       minimumFractionDigits: fractionDigitCount,
       maximumFractionDigits: fractionDigitCount,
-      useGrouping: 'always',
-      signDisplay: 'negative',
+      useGrouping: true,
     }));
-    return numberFormat.format(value).replace('-', '−');
+    const digits = numberFormat.format(Math.abs(value));
+    // A value that rounds to zero has no sign.
+    return value < 0 && /[1-9]/.test(digits) ? `−${digits}` : digits;
   }
 
   function formatDistance(distanceM: number): Quantity {
@@ -86,17 +89,23 @@ export function createQuantityFormatters(language: Language, units: Units): Quan
     formatTimer,
     formatDuration,
     formatLength: (lengthM) =>
-      lengthM < (isMetric ? 1000 : 1000 * METERS_PER_FOOT) ? formatHeight(lengthM) : formatDistance(lengthM),
+      lengthM < (isMetric ? 1000 : 1000 * METERS_PER_FOOT)
+        ? formatHeight(lengthM)
+        : formatDistance(lengthM),
     formatSpeed: (speedKmh, fractionDigitCount = 0) =>
       isMetric
         ? createQuantity(formatNumber(speedKmh, fractionDigitCount), 'km/h')
-        : createQuantity(formatNumber((speedKmh * 1000) / METERS_PER_MILE, fractionDigitCount), 'mph'),
+        : createQuantity(
+            formatNumber((speedKmh * 1000) / METERS_PER_MILE, fractionDigitCount),
+            'mph',
+          ),
     formatSnow: (snowCm) => {
       if (isMetric) return createQuantity(formatNumber(snowCm), 'cm');
       const snowIn = snowCm / CENTIMETERS_PER_INCH;
       return createQuantity(formatNumber(snowIn, snowIn > 0 && snowIn < 1 ? 1 : 0), 'in');
     },
-    formatTemperature: (temperatureC) => `${formatNumber(isMetric ? temperatureC : temperatureC * 1.8 + 32)}°`,
+    formatTemperature: (temperatureC) =>
+      `${formatNumber(isMetric ? temperatureC : temperatureC * 1.8 + 32)}°`,
     formatPrice: (priceCents) => {
       const amount = formatNumber(priceCents / 100, priceCents % 100 === 0 ? 0 : 2);
       return language === 'it' ? `${amount}\u00A0€` : `€${amount}`;

@@ -1,18 +1,15 @@
-import type { GeoBounds, GeoPoint } from '@traccia/domain/geo';
+import { expandBounds, type GeoBounds, type GeoPoint } from '@traccia/domain/geo';
 import type { Resort } from '@traccia/domain/resorts';
 import type { TrailMap } from '@traccia/domain/trailMaps';
 import type { QueryCache } from './api/QueryCache';
 import { getTrailMapResource, resortListResource } from './resorts/resources';
 
-/** About 11 km north and 8 km east in the Alps: the resorts that one day can reach. */
-const NEARBY_MARGIN_DEGREES = 0.1;
+/** Covers the neighbouring resorts that one day can reach. */
+const NEARBY_RADIUS_M = 10_000;
 
-function isNearby(bounds: GeoBounds, area: GeoBounds): boolean {
+function areOverlapping(a: GeoBounds, b: GeoBounds): boolean {
   return (
-    bounds.minLat - NEARBY_MARGIN_DEGREES <= area.maxLat &&
-    bounds.maxLat + NEARBY_MARGIN_DEGREES >= area.minLat &&
-    bounds.minLon - NEARBY_MARGIN_DEGREES <= area.maxLon &&
-    bounds.maxLon + NEARBY_MARGIN_DEGREES >= area.minLon
+    a.minLat <= b.maxLat && a.maxLat >= b.minLat && a.minLon <= b.maxLon && a.maxLon >= b.minLon
   );
 }
 
@@ -29,7 +26,10 @@ export class TrailMapCache {
   }
 
   async loadWithin(area: GeoBounds): Promise<TrailMap[]> {
-    const resorts = (await this.loadResorts()).filter(({ bounds }) => bounds && isNearby(bounds, area));
+    const nearbyArea = expandBounds(area, NEARBY_RADIUS_M);
+    const resorts = (await this.loadResorts()).filter(
+      ({ bounds }) => bounds && areOverlapping(bounds, nearbyArea),
+    );
     const trailMaps = await Promise.all(resorts.map(({ id }) => this.loadTrailMap(id)));
     return trailMaps.filter((trailMap) => trailMap !== null);
   }

@@ -11,6 +11,7 @@ export * from './FloatingPill';
 export * from './Header';
 export * from './Icon';
 export * from './IconButton';
+export * from './ImageViewer';
 export * from './ListRow';
 export * from './MountainIllustration';
 export * from './Notice';
