@@ -18,7 +18,9 @@ function deduplicateById<Feature extends { id: string }>(features: Feature[]): F
 }
 
 /** The order of `trailMaps` has no effect on any result. */
-export function createTrailIndex(trailMaps: readonly TrailMap[]): TrailIndex {
+export function createTrailIndex(
+  trailMaps: readonly Pick<TrailMap, 'resortId' | 'lifts' | 'slopes'>[],
+): TrailIndex {
   const resortIdsByFeatureId = new Map<string, string[]>();
   for (const { resortId, lifts, slopes } of trailMaps) {
     for (const { id } of [...lifts, ...slopes]) {
