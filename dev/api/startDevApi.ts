@@ -9,6 +9,7 @@ import { registerDevRoutes, type DevDependencies } from './devRoutes';
 import { FakePushSender } from './FakePushSender';
 import { InMemoryMediaStorage } from './InMemoryMediaStorage';
 import { startMailCatcher, type CaughtMail } from './mailCatcher';
+import { registerSampleFeed } from './sampleFeed';
 
 export interface DevApiOptions {
   databaseUrl: string;
@@ -49,6 +50,7 @@ export async function startDevApi(options: DevApiOptions): Promise<DevApi> {
   };
   const app = await buildApp(dependencies, { logger: { level: 'warn' }, corsOrigins: true });
   registerDevRoutes(app, dependencies, mailCatcher.inbox);
+  registerSampleFeed(app, dependencies);
 
   async function close(): Promise<void> {
     await app.close();

@@ -1,4 +1,5 @@
 import type { SeedContext } from './SeedContext';
+import { seedConditions } from './seedConditions';
 import { seedRentals } from './seedRentals';
 import { seedResorts } from './seedResorts';
 import { seedUsers } from './seedUsers';
@@ -7,5 +8,6 @@ import { seedUsers } from './seedUsers';
 export async function seedDatabase(context: SeedContext): Promise<void> {
   await seedUsers(context);
   await seedResorts(context);
+  await seedConditions(context);
   await seedRentals(context);
 }

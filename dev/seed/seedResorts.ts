@@ -1,6 +1,8 @@
 import type { Database } from '@traccia/api/src/db/database';
+import { importOpenSkiData } from '@traccia/api/src/resortImport/importOpenSkiData';
 import { replaceTrailMap } from '@traccia/api/src/resorts/featureRepository';
 import { insertResort, type NewResort } from '@traccia/api/src/resorts/repository';
+import { sql } from 'kysely';
 import { getSampleTrailMap, SAMPLE_RESORTS } from '../sampleData/resorts';
 import type { SeedContext } from './SeedContext';
 
@@ -38,9 +40,25 @@ export async function insertSampleResort(
   });
 }
 
-export async function seedResorts({ db, clock }: SeedContext): Promise<void> {
-  const now = new Date(clock.getTime());
+/** An export has no avalanche regions, so each resort gets its sample's, or one of its own. */
+async function importResorts(context: SeedContext, directory: string): Promise<void> {
+  for (const { id } of await importOpenSkiData(context, directory)) {
+    const sample = SAMPLE_RESORTS.find((resort) => resort.id === id);
+    await context.db
+      .updateTable('resorts')
+      .set({ avalancheRegionIds: sample?.avalancheRegionIds ?? [`SAMPLE-${id.toUpperCase()}`] })
+      .where('id', '=', id)
+      .where(sql`cardinality(avalanche_region_ids)`, '=', 0)
+      .execute();
+  }
+}
+
+export async function seedResorts(context: SeedContext): Promise<void> {
+  const { db, clock, resortDirectory } = context;
+  if (resortDirectory) return importResorts(context, resortDirectory);
   if (await db.selectFrom('resorts').select('id').executeTakeFirst()) return;
+
+  const now = new Date(clock.getTime());
   for (const { id } of SAMPLE_RESORTS) await insertSampleResort(db, id, now);
   await insertResort(db, { ...EMPTY_RESORT, updatedAt: now });
 }

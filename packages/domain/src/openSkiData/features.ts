@@ -112,6 +112,13 @@ const runFeatureSchema = z.object({
   }),
 });
 
+const membershipSchema = z.object({ properties: z.object({ skiAreas: skiAreaIdsSchema }) });
+
+/** The ski areas of a lift or run feature, without parsing its geometry. */
+export function getSkiAreaIds(feature: unknown): string[] {
+  return membershipSchema.parse(feature).properties.skiAreas;
+}
+
 function isOperating({ status }: CommonProperties): boolean {
   return (status ?? 'operating') === 'operating';
 }
