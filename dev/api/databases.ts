@@ -46,11 +46,17 @@ export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
   });
 }
 
-/** Creates an empty database with a unique name on the server at `DATABASE_URL`. */
-export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+/**
+ * Creates a database with a unique name on the server at `DATABASE_URL`. It is empty, or a copy of
+ * the database at `templateUrl`, which must have no open connection.
+ */
+export async function createTemporaryDatabase(templateUrl?: string): Promise<TemporaryDatabase> {
   const name = `traccia_test_${randomBytes(6).toString('hex')}`;
   const url = replaceDatabaseName(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL, name);
-  await createDatabaseIfMissing(url);
+  const templateName = templateUrl ? getDatabaseName(templateUrl) : 'template1';
+  await runOnServer(url, (db) =>
+    sql`create database ${sql.id(name)} template ${sql.id(templateName)}`.execute(db),
+  );
   return {
     url,
     drop: () =>

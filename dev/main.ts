@@ -1,0 +1,44 @@
+import closeWithGrace from 'close-with-grace';
+import { startDevApi } from './api/startDevApi';
+import { assertPortAvailable, LOOPBACK_HOST, parseDevSettings } from './devSettings';
+import { loadEnvironmentFile } from './environment';
+import { TEST_LOGINS } from './seed/testLogins';
+import { startPreviewServer } from './startPreviewServer';
+
+async function startDevelopment(): Promise<void> {
+  loadEnvironmentFile();
+  const settings = parseDevSettings(process.env);
+  await assertPortAvailable(settings.DEV_HOST, settings.DEV_API_PORT, 'DEV_API_PORT');
+  await assertPortAvailable('localhost', settings.DEV_PREVIEW_PORT, 'DEV_PREVIEW_PORT');
+
+  const api = await startDevApi({
+    databaseUrl: settings.DATABASE_URL,
+    host: settings.DEV_HOST,
+    port: settings.DEV_API_PORT,
+    resortDirectory: settings.DEV_RESORT_DIRECTORY,
+    onMail: ({ to, subject, code }) => console.log(`Mail to ${to}: ${code ?? subject}`),
+  });
+  const preview = startPreviewServer(settings.DEV_PREVIEW_PORT, api.url);
+  closeWithGrace({ logger: false }, async ({ err: error }) => {
+    if (error) console.error(error);
+    await Promise.all([preview.close(), api.close()]);
+  });
+
+  console.log('Bundling the app. The first run takes about a minute.');
+  await preview.waitUntilReady();
+  console.log(`
+Traccia is running. Stop it with Ctrl+C.
+
+  App preview   ${preview.url}
+  API           ${api.url}
+  Test logins   ${TEST_LOGINS.map(({ username }) => username).join(', ')}
+`);
+  if (settings.DEV_HOST !== LOOPBACK_HOST) {
+    console.log(`DEV_HOST exposes the API and its test logins on ${settings.DEV_HOST}.\n`);
+  }
+}
+
+startDevelopment().catch((error: unknown) => {
+  console.error(error instanceof Error ? error.message : error);
+  process.exit(1);
+});
