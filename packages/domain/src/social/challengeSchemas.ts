@@ -10,7 +10,7 @@ export type ChallengeState = z.infer<typeof challengeStateSchema>;
 /** Carries no value: the server reads the target from the session. */
 export const challengeRequestSchema = z
   .object({
-    friendId: z.uuid(),
+    friendId: z.uuid().toLowerCase(),
     sessionId: z.uuid(),
     metric: challengeMetricSchema,
     slopeId: z.string().min(1).max(200).nullable(),

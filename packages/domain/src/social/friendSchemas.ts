@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { usernameSchema } from '../accounts';
 import { geoPointSchema } from '../geo';
 
 /** What any signed-in user may know about another. */
@@ -9,7 +10,7 @@ const friendLocationSchema = z.object({
   resortId: z.string(),
   resortName: z.string(),
   seenAt: z.iso.datetime(),
-  /** `null` once the position is older than `POSITION_MAX_AGE_MS`. */
+  /** `null` once the position is older than 30 minutes. */
   point: geoPointSchema.nullable(),
 });
 export type FriendLocation = z.infer<typeof friendLocationSchema>;
@@ -29,7 +30,7 @@ export const friendListSchema = z.object({
 });
 export type FriendList = z.infer<typeof friendListSchema>;
 
-export const friendRequestSchema = z.object({ username: z.string().trim().min(3).max(20) });
+export const friendRequestSchema = z.object({ username: usernameSchema });
 export type FriendRequest = z.infer<typeof friendRequestSchema>;
 
 export const friendRequestResultSchema = z.object({
