@@ -4,8 +4,12 @@ import { registerAuthRoutes } from './auth/routes';
 import { registerConditionRoutes } from './conditions/routes';
 import type { AppDependencies } from './dependencies';
 import { createServer, type ApiInstance, type ServerOptions } from './http/server';
+import { registerOperationRoutes } from './operations/routes';
+import { registerPhotoRoutes } from './photos/routes';
 import { registerRentalRoutes } from './rentals/routes';
 import { registerResortRoutes } from './resorts/routes';
+import { registerSessionRoutes } from './sessions/routes';
+import { registerTrophyRoutes } from './trophy/routes';
 
 export async function buildApp(
   dependencies: AppDependencies,
@@ -19,5 +23,9 @@ export async function buildApp(
   registerResortRoutes(app, dependencies);
   registerConditionRoutes(app, dependencies);
   registerRentalRoutes(app, dependencies);
+  registerSessionRoutes(app, dependencies);
+  registerPhotoRoutes(app, dependencies);
+  registerTrophyRoutes(app, dependencies);
+  registerOperationRoutes(app, dependencies);
   return app;
 }

@@ -3,6 +3,8 @@ import { deleteSignUpCodes } from '../auth/repository';
 import { isUniqueViolation } from '../db/database';
 import type { AppDependencies } from '../dependencies';
 import { ApiError } from '../http/ApiError';
+import { getUserPhotosKey } from '../photos/mediaKeys';
+import { updateRankingCountry } from '../trophy/totals';
 import { deleteUser, lockUser, updateUser } from './repository';
 
 export function createUsernameTakenError(username: string): ApiError {
@@ -10,16 +12,19 @@ export function createUsernameTakenError(username: string): ApiError {
 }
 
 export async function updateProfile(
-  { db }: AppDependencies,
+  { db, clock }: AppDependencies,
   userId: string,
   changes: UserUpdate,
 ): Promise<User> {
   return db.transaction().execute(async (transaction) => {
     const current = await lockUser(transaction, userId);
     const { username = current.username } = changes;
+    if (changes.countryCode) {
+      const now = new Date(clock.getTime());
+      await updateRankingCountry(transaction, userId, changes.countryCode, now);
+    }
     try {
-      const user = await updateUser(transaction, userId, { ...changes, username });
-      return user;
+      return await updateUser(transaction, userId, { ...changes, username });
     } catch (error) {
       if (isUniqueViolation(error, 'users_username_key')) throw createUsernameTakenError(username);
       throw error;
@@ -27,10 +32,15 @@ export async function updateProfile(
   });
 }
 
-export async function deleteAccount({ db }: AppDependencies, userId: string): Promise<void> {
+export async function deleteAccount(
+  { db, mediaStorage }: AppDependencies,
+  userId: string,
+): Promise<void> {
   await db.transaction().execute(async (transaction) => {
     const user = await lockUser(transaction, userId);
     await deleteSignUpCodes(transaction, user.email);
     await deleteUser(transaction, userId);
+    // Before the commit, so that a failure leaves an account to delete again and no orphaned file.
+    await mediaStorage.delete(getUserPhotosKey(userId));
   });
 }

@@ -52,3 +52,7 @@ export async function refundRateLimits(db: Database, limits: RateLimit[]): Promi
       .execute();
   }
 }
+
+export async function deleteExpiredRateLimits(db: Database, now: Date): Promise<void> {
+  await db.deleteFrom('rateLimits').where('expiresAt', '<=', now).execute();
+}

@@ -52,6 +52,10 @@ export async function deleteSignUpCodes(db: Database, email: string): Promise<vo
     .execute();
 }
 
+export async function deleteExpiredAuthCodes(db: Database, now: Date): Promise<void> {
+  await db.deleteFrom('authCodes').where('expiresAt', '<=', now).execute();
+}
+
 /** Stores the hash of a new token and returns the token. */
 export async function createAuthToken(db: Database, userId: string, now: Date): Promise<string> {
   const token = generateToken();

@@ -1,7 +1,16 @@
 import type { AccountTables } from '../accounts/tables';
 import type { ConditionTables } from '../conditions/tables';
+import type { PhotoTables } from '../photos/tables';
 import type { RentalTables } from '../rentals/tables';
 import type { ResortTables } from '../resorts/tables';
+import type { SessionTables } from '../sessions/tables';
+import type { TrophyTables } from '../trophy/tables';
 
 /** Names are camelCase here and snake_case in PostgreSQL. */
-export type Tables = AccountTables & ResortTables & ConditionTables & RentalTables;
+export type Tables = AccountTables &
+  ResortTables &
+  ConditionTables &
+  RentalTables &
+  SessionTables &
+  PhotoTables &
+  TrophyTables;

@@ -19,6 +19,7 @@ import {
 } from 'fastify-type-provider-zod';
 import { ApiError } from './ApiError';
 import { handleError } from './errorHandler';
+import { registerOpenApi } from './openApi';
 
 /** The default. A route that accepts more sets its own `bodyLimit`. */
 const BODY_LIMIT_BYTES = 256 * 1024;
@@ -68,5 +69,6 @@ export async function createServer(options: ServerOptions): Promise<ApiInstance>
   await app.register(multipart);
   await app.register(etag, { weak: true });
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await registerOpenApi(app);
   return app;
 }

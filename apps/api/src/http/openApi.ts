@@ -1,0 +1,19 @@
+import swagger from '@fastify/swagger';
+import { errorBodySchema } from '@traccia/domain/errors';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import type { ApiInstance } from './server';
+
+/** Generates the OpenAPI document from the schemas of the routes that are registered later. */
+export async function registerOpenApi(app: ApiInstance): Promise<void> {
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Traccia API', version: '1.0.0' },
+      components: { securitySchemes: { bearerToken: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform({ schema, ...document }) {
+      const response = { ...(schema?.response as object), default: errorBodySchema };
+      return jsonSchemaTransform({ ...document, schema: { ...schema, response } });
+    },
+  });
+}
