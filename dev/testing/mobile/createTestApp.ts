@@ -1,6 +1,13 @@
+/// <reference types="jest" />
 import type { User } from '@traccia/domain/accounts';
-import { createAppServices, type AppServices } from '@traccia/mobile/src/services/createAppServices';
-import { createTestPlatformServices, type TestPlatformServices } from './createTestPlatformServices';
+import {
+  createAppServices,
+  type AppServices,
+} from '@traccia/mobile/src/services/createAppServices';
+import {
+  createTestPlatformServices,
+  type TestPlatformServices,
+} from './createTestPlatformServices';
 import { FakeApi } from './FakeApi';
 
 export const TEST_USER: User = {
@@ -32,14 +39,26 @@ interface TestAppOptions {
   platform?: Partial<TestPlatformServices>;
 }
 
+// A failed sync is retried on a timer, which would keep the test process alive.
+const runningServices: AppServices[] = [];
+afterEach(() => runningServices.splice(0).forEach(({ journalSync }) => journalSync.stop()));
+
 /** The app's real services on stand-ins. */
-export async function createTestApp({ user, api = new FakeApi(), platform: overrides }: TestAppOptions = {}): Promise<TestApp> {
+export async function createTestApp({
+  user,
+  api = new FakeApi(),
+  platform: overrides,
+}: TestAppOptions = {}): Promise<TestApp> {
   const platform = createTestPlatformServices({ ...overrides, fetch: api.fetch });
   const services = createAppServices(platform);
+  runningServices.push(services);
   // The garbage collection timers would keep the test process alive.
   const { client } = services.queryCache;
   const { queries, mutations } = client.getDefaultOptions();
-  client.setDefaultOptions({ queries: { ...queries, gcTime: Infinity }, mutations: { ...mutations, gcTime: Infinity } });
+  client.setDefaultOptions({
+    queries: { ...queries, gcTime: Infinity },
+    mutations: { ...mutations, gcTime: Infinity },
+  });
 
   await services.ready;
   if (user) await services.account.signIn({ token: `token-${user.username}`, user });

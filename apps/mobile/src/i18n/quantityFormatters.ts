@@ -12,6 +12,8 @@ export interface Quantity {
 }
 
 export interface QuantityFormatters {
+  /** The size of one displayed unit, for chart axes with round values. */
+  unitSizes: { heightM: number; distanceM: number; speedKmh: number };
   formatNumber(value: number, fractionDigitCount?: number): string;
   /** Always km or mi, with one decimal below 100. */
   formatDistance(distanceM: number): Quantity;
@@ -83,6 +85,9 @@ export function createQuantityFormatters(language: Language, units: Units): Quan
   }
 
   return {
+    unitSizes: isMetric
+      ? { heightM: 1, distanceM: 1000, speedKmh: 1 }
+      : { heightM: METERS_PER_FOOT, distanceM: METERS_PER_MILE, speedKmh: METERS_PER_MILE / 1000 },
     formatNumber,
     formatDistance,
     formatHeight,

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Achievement } from '@traccia/domain/journal';
 
 export const RESORT_TABS = ['map', 'weather', 'snow', 'cameras', 'safety', 'rentals'] as const;
 export type ResortTab = (typeof RESORT_TABS)[number];
@@ -19,9 +20,16 @@ export type RootStackParamList = {
   Settings: undefined;
 
   ResortDetail: { resortId: string; tab?: ResortTab };
+
+  DayDetail: { localDate: string };
+  Trends: undefined;
+  Share: Achievement;
 };
 
-export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<RootStackParamList, Name>;
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
 
 declare global {
   namespace ReactNavigation {

@@ -1,8 +1,9 @@
 import type { PlatformServices } from '../platform/PlatformServices';
 import { startProfileSync } from './account/profileSync';
 import { createCoreServices, type CoreServices } from './createCoreServices';
+import { createJournalServices, type JournalServices } from './journal';
 
-export interface AppServices extends CoreServices {
+export interface AppServices extends CoreServices, JournalServices {
   /** Resolves when the first screen can be shown. It never rejects. */
   ready: Promise<void>;
 }
@@ -10,10 +11,12 @@ export interface AppServices extends CoreServices {
 /** Creates and starts every service. It needs no React, because a background launch mounts no views. */
 export function createAppServices(platform: PlatformServices): AppServices {
   const core = createCoreServices(platform);
+  const journalServices = createJournalServices(core);
 
   const ready = core.restored.then(() => {
     startProfileSync(core);
+    journalServices.journalSync.start();
   });
 
-  return { ...core, ready };
+  return { ...core, ...journalServices, ready };
 }

@@ -1,3 +1,5 @@
+import type { SessionStats } from '../tracking';
+import type { RouteOutline } from './outline';
 import { groupSessionsIntoDays, type JournalSession, type TrackedDay } from './days';
 
 export const RECORD_METRICS = ['verticalM', 'maxSpeedKmh', 'distanceM', 'runCount'] as const;
@@ -13,6 +15,15 @@ export interface PersonalRecord {
 
 export interface NewRecord extends PersonalRecord {
   previous: PersonalRecord;
+}
+
+/** What a share card shows: a day, or the record `recordMetric` that the day set. */
+export interface Achievement {
+  localDate: string;
+  resortName: string | null;
+  stats: SessionStats;
+  outline: RouteOutline;
+  recordMetric?: RecordMetric;
 }
 
 export interface SessionComparison {

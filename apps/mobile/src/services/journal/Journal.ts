@@ -82,8 +82,12 @@ export class Journal {
     return this.database.runTransaction((sql) => getOutlineOnDate(sql, userId, localDate));
   }
 
-  loadDay(userId: string, localDate: string): Promise<LoadedDay | null> {
-    return this.database.runTransaction((sql) => loadDay(sql, userId, localDate));
+  loadDay(
+    userId: string,
+    localDate: string,
+    previousDay?: LoadedDay | null,
+  ): Promise<LoadedDay | null> {
+    return this.database.runTransaction((sql) => loadDay(sql, userId, localDate, previousDay));
   }
 
   /** The number of days with a session or a photo that the server does not have. */
@@ -166,9 +170,12 @@ export class Journal {
     const { healthStore, isHealthSyncOn } = this.dependencies;
     if (source !== 'recorded' || !isHealthSyncOn(userId)) return;
     const { startT, endT } = recording.trim ?? recording;
-    const { distanceM } = analysis.stats;
-    if (await healthStore.writeWorkout({ sessionId: id, startT, endT, distanceM })) {
-      await this.edit(userId, 'sync', ({ sql }) => markHealthWritten(sql, userId, id));
+    const workout = { sessionId: id, startT, endT, distanceM: analysis.stats.distanceM };
+    let isWritten = await healthStore.writeWorkout(workout);
+    // The switch belongs to the account, so a new phone has not asked for access yet.
+    if (!isWritten && (await healthStore.requestAccess()) === 'granted') {
+      isWritten = await healthStore.writeWorkout(workout);
     }
+    if (isWritten) await this.edit(userId, 'sync', ({ sql }) => markHealthWritten(sql, userId, id));
   }
 }

@@ -4,3 +4,8 @@ export type { SavedSession } from '../../db/repositories/sessionRepository';
 export { Journal } from './Journal';
 export type { LoadedDay, LoadedSession } from './loadDay';
 export type { NewSession } from './insertNewSession';
+export {
+  createJournalServices,
+  JOURNAL_QUERY_KEY,
+  type JournalServices,
+} from './createJournalServices';

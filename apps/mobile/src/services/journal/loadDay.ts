@@ -20,32 +20,36 @@ export interface LoadedSession extends SavedSession, AnalyzedSession {
 
 export type LoadedDay = TrackedDay<LoadedSession>;
 
-async function loadSession(
+type DecodedTrack = Pick<LoadedSession, 'recording' | 'route'>;
+
+async function loadTrack(
   sql: SqlConnection,
   userId: string,
-  session: SavedSession,
-): Promise<LoadedSession> {
-  const { startT, endT } = session;
-  const { pauses, trim, track } = await getRoute(sql, userId, session.id);
-  const recording = track && { startT, endT, pauses, trim, points: decodeTrack(track) };
-  return {
-    ...session,
-    recording,
-    // The stored segments and statistics stand; only the filtered points are derived again.
-    route: recording ? analyzeSession(recording, createTrailIndex([])).route : [],
-    segments: await listSegments(sql, userId, session.id),
-    photos: await listPhotos(sql, userId, session.id),
-  };
+  { id, startT, endT }: SavedSession,
+): Promise<DecodedTrack> {
+  const { pauses, trim, track } = await getRoute(sql, userId, id);
+  if (track === null) return { recording: null, route: [] };
+  const recording = { startT, endT, pauses, trim, points: decodeTrack(track) };
+  // The stored segments and statistics stand; only the filtered points are derived again.
+  return { recording, route: analyzeSession(recording, createTrailIndex([])).route };
 }
 
+/** A track never changes, so those of `previousDay`, an earlier result, are not decoded again. */
 export async function loadDay(
   sql: SqlConnection,
   userId: string,
   localDate: string,
+  previousDay?: LoadedDay | null,
 ): Promise<LoadedDay | null> {
   const sessions: LoadedSession[] = [];
   for (const session of await listSessionsOnDate(sql, userId, localDate)) {
-    sessions.push(await loadSession(sql, userId, session));
+    const previous = previousDay?.sessions.find(({ id }) => id === session.id);
+    const { recording, route } = previous?.recording
+      ? previous
+      : await loadTrack(sql, userId, session);
+    const segments = await listSegments(sql, userId, session.id);
+    const photos = await listPhotos(sql, userId, session.id);
+    sessions.push({ ...session, recording, route, segments, photos });
   }
   return groupSessionsIntoDays(sessions)[0] ?? null;
 }
