@@ -58,7 +58,12 @@ export const sessionUploadSchema = z
   .refine(({ startedAt, endedAt }) => Date.parse(startedAt) <= Date.parse(endedAt), {
     path: ['endedAt'],
     error: 'Expected startedAt <= endedAt',
-  });
+  })
+  .refine(
+    ({ startedAt, endedAt, trim }) =>
+      !trim || (trim.startT <= Date.parse(endedAt) && trim.endT >= Date.parse(startedAt)),
+    { path: ['trim'], error: 'Expected a range that overlaps startedAt to endedAt' },
+  );
 export type SessionUpload = z.infer<typeof sessionUploadSchema>;
 
 /** The response of `PUT /photos/:id`. `GET /photos/:id` returns the JPEG. */
