@@ -1,10 +1,10 @@
-import type { PushSender } from '@traccia/api/src/notifications/PushSender';
+import type { PushData, PushSender } from '@traccia/api/src/notifications/PushSender';
 
 interface PushMessage {
   userId: string;
   title: string;
   body: string;
-  data: Record<string, string>;
+  data: PushData;
 }
 
 /** Records each message, and passes it on if there is a `nextSender`. */
@@ -13,12 +13,7 @@ export class FakePushSender implements PushSender {
 
   constructor(private readonly nextSender?: PushSender) {}
 
-  async send(
-    userId: string,
-    title: string,
-    body: string,
-    data: Record<string, string>,
-  ): Promise<void> {
+  async send(userId: string, title: string, body: string, data: PushData): Promise<void> {
     this.messages.push({ userId, title, body, data });
     await this.nextSender?.send(userId, title, body, data);
   }

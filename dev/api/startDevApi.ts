@@ -2,6 +2,7 @@ import { buildApp } from '@traccia/api/src/app';
 import { createDatabase } from '@traccia/api/src/db/database';
 import { migrateDatabase } from '@traccia/api/src/db/migrate';
 import { createSmtpMailer } from '@traccia/api/src/mail/createSmtpMailer';
+import { createDatabasePushSender } from '@traccia/api/src/notifications/createDatabasePushSender';
 import { seedDatabase } from '../seed';
 import { createDatabaseIfMissing } from './databases';
 import { loadDevClock } from './devClock';
@@ -46,7 +47,7 @@ export async function startDevApi(options: DevApiOptions): Promise<DevApi> {
     clock,
     mailer: createSmtpMailer(mailCatcher.smtpUrl, 'Traccia <traccia@example.com>'),
     mediaStorage: new InMemoryMediaStorage(),
-    pushSender: new FakePushSender(),
+    pushSender: new FakePushSender(createDatabasePushSender(db, clock)),
   };
   const app = await buildApp(dependencies, { logger: { level: 'warn' }, corsOrigins: true });
   registerDevRoutes(app, dependencies, mailCatcher.inbox);

@@ -1,9 +1,12 @@
 import { registerAccountRoutes } from './accounts/routes';
 import { registerAuthentication } from './auth/authentication';
 import { registerAuthRoutes } from './auth/routes';
+import { registerChallengeRoutes } from './challenges/routes';
 import { registerConditionRoutes } from './conditions/routes';
 import type { AppDependencies } from './dependencies';
+import { registerFriendRoutes } from './friends/routes';
 import { createServer, type ApiInstance, type ServerOptions } from './http/server';
+import { registerNotificationRoutes } from './notifications/routes';
 import { registerOperationRoutes } from './operations/routes';
 import { registerPhotoRoutes } from './photos/routes';
 import { registerRentalRoutes } from './rentals/routes';
@@ -25,6 +28,9 @@ export async function buildApp(
   registerRentalRoutes(app, dependencies);
   registerSessionRoutes(app, dependencies);
   registerPhotoRoutes(app, dependencies);
+  registerFriendRoutes(app, dependencies);
+  registerChallengeRoutes(app, dependencies);
+  registerNotificationRoutes(app, dependencies);
   registerTrophyRoutes(app, dependencies);
   registerOperationRoutes(app, dependencies);
   return app;

@@ -16,6 +16,11 @@ export async function insertUser(db: Database, user: NewUser): Promise<User> {
   return mapUserRow(row);
 }
 
+export async function findUserById(db: Database, userId: string): Promise<User | null> {
+  const row = await db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst();
+  return row ? mapUserRow(row) : null;
+}
+
 /** Ignores the case of `username`. */
 export async function findUserByUsername(db: Database, username: string): Promise<User | null> {
   const row = await db

@@ -2,6 +2,7 @@ import type { User, UserUpdate } from '@traccia/domain/accounts';
 import { deleteSignUpCodes } from '../auth/repository';
 import { isUniqueViolation } from '../db/database';
 import type { AppDependencies } from '../dependencies';
+import { deletePosition } from '../friends/positionRepository';
 import { ApiError } from '../http/ApiError';
 import { getUserPhotosKey } from '../photos/mediaKeys';
 import { updateRankingCountry } from '../trophy/totals';
@@ -19,6 +20,7 @@ export async function updateProfile(
   return db.transaction().execute(async (transaction) => {
     const current = await lockUser(transaction, userId);
     const { username = current.username } = changes;
+    if (changes.shareLocation === false) await deletePosition(transaction, userId);
     if (changes.countryCode) {
       const now = new Date(clock.getTime());
       await updateRankingCountry(transaction, userId, changes.countryCode, now);

@@ -1,5 +1,8 @@
 import type { AccountTables } from '../accounts/tables';
+import type { ChallengeTables } from '../challenges/tables';
 import type { ConditionTables } from '../conditions/tables';
+import type { FriendTables } from '../friends/tables';
+import type { NotificationTables } from '../notifications/tables';
 import type { PhotoTables } from '../photos/tables';
 import type { RentalTables } from '../rentals/tables';
 import type { ResortTables } from '../resorts/tables';
@@ -13,4 +16,7 @@ export type Tables = AccountTables &
   RentalTables &
   SessionTables &
   PhotoTables &
+  FriendTables &
+  ChallengeTables &
+  NotificationTables &
   TrophyTables;

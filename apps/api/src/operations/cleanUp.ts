@@ -2,6 +2,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import { deleteExpiredRateLimits } from '../auth/rateLimits';
 import { deleteExpiredAuthCodes } from '../auth/repository';
 import type { AppDependencies } from '../dependencies';
+import { deleteExpiredNotifications } from '../notifications/repository';
 
 const CLEAN_UP_INTERVAL_MS = 10 * 60_000;
 
@@ -10,6 +11,7 @@ export async function deleteExpiredRows({ db, clock }: AppDependencies): Promise
   const now = new Date(clock.getTime());
   await deleteExpiredAuthCodes(db, now);
   await deleteExpiredRateLimits(db, now);
+  await deleteExpiredNotifications(db, now);
 }
 
 /** Returns a function that stops the schedule. */

@@ -36,7 +36,8 @@ export function registerSessionRoutes(app: ApiInstance, dependencies: AppDepende
         response: { 200: syncedSessionSchema },
       },
     },
-    (request) => saveSession(dependencies, getUser(request).id, request.params.id, request.body),
+    (request) =>
+      saveSession(dependencies, request.log, getUser(request).id, request.params.id, request.body),
   );
 
   app.delete(

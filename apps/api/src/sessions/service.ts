@@ -5,10 +5,13 @@ import {
   type SessionUpload,
   type SyncedSession,
 } from '@traccia/domain/sessions';
+import type { FastifyBaseLogger } from 'fastify';
 import { lockUser } from '../accounts/repository';
+import { revokeChallengeWins, settleChallenges } from '../challenges/settlement';
 import type { Database } from '../db/database';
 import type { AppDependencies } from '../dependencies';
 import { ApiError } from '../http/ApiError';
+import { sendNotifications } from '../notifications/service';
 import { getSessionPhotosKey } from '../photos/mediaKeys';
 import { awardSessionPins, recountDayPins } from '../trophy/pins';
 import { analyzeUpload, type AnalyzedUpload } from './analyzeUpload';
@@ -68,6 +71,7 @@ async function storeUpload(
 /** Idempotent: a repeated upload changes nothing and returns the stored session. */
 export async function saveSession(
   dependencies: AppDependencies,
+  log: FastifyBaseLogger,
   userId: string,
   sessionId: string,
   upload: SessionUpload,
@@ -75,7 +79,7 @@ export async function saveSession(
   const { db, clock } = dependencies;
   const analyzedUpload = await analyzeUpload(db, upload);
 
-  await db.transaction().execute(async (transaction) => {
+  const events = await db.transaction().execute(async (transaction) => {
     const user = await lockUser(transaction, userId);
     if (await isSessionDeleted(transaction, userId, sessionId)) {
       throw createSessionDeletedError(sessionId);
@@ -84,12 +88,14 @@ export async function saveSession(
     const identity = { id: sessionId, userId, receivedAt: new Date(clock.getTime()) };
     const session = await storeUpload(transaction, identity, upload, analyzedUpload);
     if (!session) {
-      if ((await findSession(transaction, sessionId))?.userId === userId) return;
+      if ((await findSession(transaction, sessionId))?.userId === userId) return [];
       throw new ApiError(409, 'id_conflict', `Session id ${sessionId} is in use`);
     }
 
     await awardSessionPins(transaction, user, session);
+    return settleChallenges(transaction, session);
   });
+  await sendNotifications(dependencies, log, events);
 
   const [syncedSession] = await listSyncedSessions(db, [sessionId]);
   if (!syncedSession) throw createSessionDeletedError(sessionId);
@@ -109,6 +115,7 @@ export async function deleteSession(
     const session = await findSession(transaction, sessionId);
     if (session && session.userId !== userId) throw createSessionNotFoundError(sessionId);
 
+    await revokeChallengeWins(transaction, sessionId);
     await replaceSessionWithTombstone(transaction, userId, sessionId);
     if (!session) return;
 

@@ -4,6 +4,7 @@ import { resortsMigration } from './002_resorts';
 import { sessionsMigration } from './003_sessions';
 import { conditionsMigration } from './004_conditions';
 import { rentalsMigration } from './005_rentals';
+import { socialMigration } from './006_social';
 import { trophyMigration } from './007_trophy';
 
 export const migrations: Record<string, Migration> = {
@@ -12,5 +13,6 @@ export const migrations: Record<string, Migration> = {
   '003_sessions': sessionsMigration,
   '004_conditions': conditionsMigration,
   '005_rentals': rentalsMigration,
+  '006_social': socialMigration,
   '007_trophy': trophyMigration,
 };

@@ -1,0 +1,16 @@
+import type { Database } from '../db/database';
+import type { Clock } from '../dependencies';
+import type { PushSender } from './PushSender';
+import { insertNotification } from './repository';
+
+const NOTIFICATION_LIFETIME_MS = 7 * 24 * 60 * 60_000;
+
+/** Stores each message until the app fetches it with `GET /notifications`. */
+export function createDatabasePushSender(db: Database, clock: Clock): PushSender {
+  return {
+    async send(userId, title, body, { url, actorId }) {
+      const expiresAt = new Date(clock.getTime() + NOTIFICATION_LIFETIME_MS);
+      await insertNotification(db, { userId, actorId, title, body, url, expiresAt });
+    },
+  };
+}
