@@ -1,5 +1,6 @@
 import type { SeedContext } from './SeedContext';
 import { seedConditions } from './seedConditions';
+import { seedJournal } from './seedJournal';
 import { seedRentals } from './seedRentals';
 import { seedResorts } from './seedResorts';
 import { seedUsers } from './seedUsers';
@@ -10,4 +11,5 @@ export async function seedDatabase(context: SeedContext): Promise<void> {
   await seedResorts(context);
   await seedConditions(context);
   await seedRentals(context);
+  await seedJournal(context);
 }

@@ -8,9 +8,17 @@ export const linkConfig: LinkingOptions<RootStackParamList>['config'] = {
   initialRouteName: 'Tabs',
   screens: {
     Tabs: {
-      screens: { Resorts: 'resorts', Track: 'track', Journal: 'journal', Friends: 'friends', Trophy: 'trophy' },
+      screens: {
+        Resorts: 'resorts',
+        Track: 'track',
+        Journal: 'journal',
+        Friends: 'friends',
+        Trophy: 'trophy',
+      },
     },
     ResortDetail: 'resorts/:resortId/:tab?',
+    DayDetail: 'days/:localDate',
+    Trends: 'trends',
     Settings: 'settings',
   },
 };

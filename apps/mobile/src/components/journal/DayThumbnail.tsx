@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useJournalQuery } from '../../hooks/journal/useJournalQuery';
+import { createStylesHook, useTheme } from '../../hooks/useTheme';
+import { radii } from '../../theme';
+import { Icon } from '../ui';
+import { RouteOutlineDrawing } from './RouteOutlineDrawing';
+
+const THUMBNAIL_SIZE = 54;
+const DRAWING_SIZE = 44;
+
+/** Reads its own outline, so that the journal loads those of the visible rows only. */
+export function DayThumbnail({ localDate }: { localDate: string }): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { data: outline } = useJournalQuery(
+    ['outline', localDate],
+    (journal, userId) => journal.getDayOutline(userId, localDate),
+    [],
+  );
+  return (
+    <View aria-hidden style={styles.thumbnail}>
+      {outline?.length === 0 && <Icon name="material:ski" size={26} color="primary" />}
+      {outline && outline.length > 0 && (
+        <RouteOutlineDrawing
+          outline={outline}
+          width={DRAWING_SIZE}
+          height={DRAWING_SIZE}
+          color={colors.primary}
+          strokeWidth={1.4}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  thumbnail: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+    backgroundColor: colors.primaryContainer,
+  },
+}));
