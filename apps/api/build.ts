@@ -8,7 +8,7 @@ const outputDirectory = join(__dirname, 'dist');
 rmSync(outputDirectory, { recursive: true, force: true });
 buildSync({
   absWorkingDir: __dirname,
-  entryPoints: ['src/main.ts'],
+  entryPoints: ['src/main.ts', 'src/importResorts.ts', 'src/grantOperator.ts'],
   outdir: outputDirectory,
   bundle: true,
   platform: 'node',

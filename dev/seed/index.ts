@@ -1,6 +1,10 @@
 import type { SeedContext } from './SeedContext';
 import { seedConditions } from './seedConditions';
+<<<<<<< Updated upstream
 import { seedJournal } from './seedJournal';
+=======
+import { seedOperator } from './seedOperator';
+>>>>>>> Stashed changes
 import { seedRentals } from './seedRentals';
 import { seedResorts } from './seedResorts';
 import { seedUsers } from './seedUsers';
@@ -8,6 +12,7 @@ import { seedUsers } from './seedUsers';
 /** Runs on every start of the dev API, so each step is idempotent. */
 export async function seedDatabase(context: SeedContext): Promise<void> {
   await seedUsers(context);
+  await seedOperator(context);
   await seedResorts(context);
   await seedConditions(context);
   await seedRentals(context);

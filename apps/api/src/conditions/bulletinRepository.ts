@@ -1,4 +1,5 @@
 import type { Bulletin, DangerLevel } from '@traccia/domain/conditions';
+import type { PublishedBulletin } from '@traccia/domain/feeds';
 import { sql, type Insertable, type Selectable } from 'kysely';
 import type { Database } from '../db/database';
 import { createResortNotFoundError } from '../resorts/repository';
@@ -6,9 +7,8 @@ import type { ConditionTables } from './tables';
 
 type BulletinTable = ConditionTables['bulletins'];
 
-export type RegionalBulletin = Bulletin & { regionIds: string[] };
-export type BulletinContent = Omit<RegionalBulletin, 'id' | 'dangerLevel'>;
-export type PublishedBulletin = BulletinContent & { externalId: string };
+type RegionalBulletin = Bulletin & { regionIds: string[] };
+type BulletinContent = Omit<RegionalBulletin, 'id' | 'dangerLevel'>;
 
 export function mapBulletinRow(row: Selectable<BulletinTable>): RegionalBulletin {
   const { externalId, ...bulletin } = row;

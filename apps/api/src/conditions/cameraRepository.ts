@@ -1,27 +1,27 @@
 import type { Camera } from '@traccia/domain/conditions';
+import type { Selectable } from 'kysely';
 import type { Database } from '../db/database';
+import type { ConditionTables } from './tables';
 
-/** Most webcams overwrite one file, so the capture time is what makes the URL change. */
-function addCaptureTime(imageUrl: string, capturedAt: Date): string {
-  const url = new URL(imageUrl);
-  url.search += `${url.search ? '&' : ''}capturedAt=${capturedAt.getTime()}`;
-  return url.href;
+function mapCameraRow(row: Selectable<ConditionTables['cameras']>): Camera {
+  return { ...row, capturedAt: row.capturedAt?.toISOString() ?? null };
 }
 
-/** The highest camera comes first. */
-export async function findCameras(db: Database, resortId: string): Promise<Camera[]> {
+export async function findCamera(db: Database, id: string): Promise<Camera | null> {
+  const row = await db.selectFrom('cameras').selectAll().where('id', '=', id).executeTakeFirst();
+  return row ? mapCameraRow(row) : null;
+}
+
+/** Every camera, or those of `resortId`, with the highest first. */
+export async function findCameras(db: Database, resortId?: string): Promise<Camera[]> {
   const rows = await db
     .selectFrom('cameras')
     .selectAll()
-    .where('resortId', '=', resortId)
+    .$if(resortId !== undefined, (query) => query.where('resortId', '=', resortId!))
     .orderBy('altitudeM', (order) => order.desc().nullsLast())
     .orderBy('name')
     .execute();
-  return rows.map(({ imageUrl, capturedAt, ...camera }) => ({
-    ...camera,
-    imageUrl: capturedAt ? addCaptureTime(imageUrl, capturedAt) : imageUrl,
-    capturedAt: capturedAt?.toISOString() ?? null,
-  }));
+  return rows.map(mapCameraRow);
 }
 
 /** Returns false, and changes nothing, when the camera is unknown or has a newer capture. */

@@ -63,7 +63,7 @@ export async function saveSnowReport(
 ): Promise<boolean> {
   const values = {
     ...report,
-    forecast: JSON.stringify(report.forecast),
+    forecast: JSON.stringify(report.forecast.toSorted((a, b) => a.date.localeCompare(b.date))),
     reportedAt: new Date(report.reportedAt),
   };
   return db.transaction().execute(async (transaction) => {

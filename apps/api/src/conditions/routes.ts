@@ -4,6 +4,7 @@ import {
   snowReportSchema,
   weatherPointSchema,
   weatherSchema,
+  type Camera,
 } from '@traccia/domain/conditions';
 import { z } from 'zod';
 import type { AppDependencies } from '../dependencies';
@@ -16,6 +17,14 @@ import { findCameras } from './cameraRepository';
 import { findSnowReport, findWeather } from './reportRepository';
 
 export const weatherQuerySchema = z.object({ point: weatherPointSchema });
+
+/** Most webcams overwrite one file, so the capture time is what makes the URL change. */
+function addCaptureTimeToUrl(camera: Camera): Camera {
+  if (!camera.capturedAt) return camera;
+  const url = new URL(camera.imageUrl);
+  url.search += `${url.search ? '&' : ''}capturedAt=${Date.parse(camera.capturedAt)}`;
+  return { ...camera, imageUrl: url.href };
+}
 
 export function registerConditionRoutes(app: ApiInstance, { db, clock }: AppDependencies): void {
   const cache = new ResponseCache();
@@ -63,7 +72,7 @@ export function registerConditionRoutes(app: ApiInstance, { db, clock }: AppDepe
     async ({ params: { id } }, reply) => {
       await assertResortExists(db, id);
       reply.header('cache-control', 'no-cache');
-      return findCameras(db, id);
+      return (await findCameras(db, id)).map(addCaptureTimeToUrl);
     },
   );
 

@@ -1,8 +1,12 @@
 import type { AccountTables } from '../accounts/tables';
 import type { ChallengeTables } from '../challenges/tables';
 import type { ConditionTables } from '../conditions/tables';
+<<<<<<< Updated upstream
 import type { FriendTables } from '../friends/tables';
 import type { NotificationTables } from '../notifications/tables';
+=======
+import type { OperatorTables } from '../operators/tables';
+>>>>>>> Stashed changes
 import type { PhotoTables } from '../photos/tables';
 import type { RentalTables } from '../rentals/tables';
 import type { ResortTables } from '../resorts/tables';
@@ -10,7 +14,7 @@ import type { SessionTables } from '../sessions/tables';
 import type { TrophyTables } from '../trophy/tables';
 
 /** Names are camelCase here and snake_case in PostgreSQL. */
-export type Tables = AccountTables &
+export type Tables = AccountTables & OperatorTables &
   ResortTables &
   ConditionTables &
   RentalTables &

@@ -53,6 +53,16 @@ export async function insertResort(db: Database, resort: NewResort): Promise<voi
   await db.insertInto('resorts').values(resort).execute();
 }
 
+export async function findResortIdsInRegions(db: Database, regionIds: string[]): Promise<string[]> {
+  const rows = await db
+    .selectFrom('resorts')
+    .select('id')
+    .where(sql<boolean>`avalanche_region_ids && ${regionIds}`)
+    .orderBy('id')
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
 /** Reads every resort, or only `resortId`, in one query. */
 export async function findResorts(db: Database, resortId?: string): Promise<Resort[]> {
   const rows = await db

@@ -1,3 +1,4 @@
+export * from './httpUrl';
 export * from './liftCounts';
 export * from './schemas';
 export * from './search';

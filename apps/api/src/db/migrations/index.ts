@@ -6,6 +6,7 @@ import { conditionsMigration } from './004_conditions';
 import { rentalsMigration } from './005_rentals';
 import { socialMigration } from './006_social';
 import { trophyMigration } from './007_trophy';
+import { operatorsMigration } from './008_operators';
 
 export const migrations: Record<string, Migration> = {
   '001_accounts': accountsMigration,
@@ -15,4 +16,5 @@ export const migrations: Record<string, Migration> = {
   '005_rentals': rentalsMigration,
   '006_social': socialMigration,
   '007_trophy': trophyMigration,
+  '008_operators': operatorsMigration,
 };

@@ -1,0 +1,2 @@
+export * from './caaml';
+export * from './schemas';

@@ -1,0 +1,3 @@
+export * from './contentSchemas';
+export * from './schemas';
+export * from './trophySchemas';
