@@ -1,10 +1,7 @@
 import type { SeedContext } from './SeedContext';
 import { seedConditions } from './seedConditions';
-<<<<<<< Updated upstream
 import { seedJournal } from './seedJournal';
-=======
 import { seedOperator } from './seedOperator';
->>>>>>> Stashed changes
 import { seedRentals } from './seedRentals';
 import { seedResorts } from './seedResorts';
 import { seedUsers } from './seedUsers';

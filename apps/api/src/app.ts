@@ -4,11 +4,8 @@ import { registerAuthRoutes } from './auth/routes';
 import { registerChallengeRoutes } from './challenges/routes';
 import { registerConditionRoutes } from './conditions/routes';
 import type { AppDependencies } from './dependencies';
-<<<<<<< Updated upstream
 import { registerFriendRoutes } from './friends/routes';
-=======
 import { registerFeedRoutes } from './feeds/routes';
->>>>>>> Stashed changes
 import { createServer, type ApiInstance, type ServerOptions } from './http/server';
 import { registerNotificationRoutes } from './notifications/routes';
 import { registerOperationRoutes } from './operations/routes';

@@ -1,12 +1,9 @@
 import type { AccountTables } from '../accounts/tables';
 import type { ChallengeTables } from '../challenges/tables';
 import type { ConditionTables } from '../conditions/tables';
-<<<<<<< Updated upstream
 import type { FriendTables } from '../friends/tables';
 import type { NotificationTables } from '../notifications/tables';
-=======
 import type { OperatorTables } from '../operators/tables';
->>>>>>> Stashed changes
 import type { PhotoTables } from '../photos/tables';
 import type { RentalTables } from '../rentals/tables';
 import type { ResortTables } from '../resorts/tables';
@@ -14,13 +11,14 @@ import type { SessionTables } from '../sessions/tables';
 import type { TrophyTables } from '../trophy/tables';
 
 /** Names are camelCase here and snake_case in PostgreSQL. */
-export type Tables = AccountTables & OperatorTables &
-  ResortTables &
-  ConditionTables &
-  RentalTables &
-  SessionTables &
-  PhotoTables &
-  FriendTables &
+export type Tables = AccountTables &
   ChallengeTables &
+  ConditionTables &
+  FriendTables &
   NotificationTables &
+  OperatorTables &
+  PhotoTables &
+  RentalTables &
+  ResortTables &
+  SessionTables &
   TrophyTables;
