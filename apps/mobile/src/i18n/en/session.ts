@@ -1,1 +1,118 @@
-export const session = {};
+export const session = {
+  untitled: 'Ski day',
+  stats: {
+    vertical: 'Vertical',
+    runs: 'Runs',
+    maxSpeed: 'Max speed',
+    max: 'Max',
+    distance: 'Distance',
+    lifts: 'Lifts',
+    average: 'Average',
+    speed: 'Speed',
+    altitude: 'Altitude',
+    time: 'Time',
+  },
+  map: {
+    label: 'Map of the route',
+    expand: 'Open the map',
+    empty: 'No route to show',
+    hint: 'Tap a run, or step through them.',
+  },
+  profile: {
+    label: 'Altitude profile, from {{low}} to {{high}}',
+    skiing: 'skiing',
+    lifts: 'on lifts',
+    resting: 'resting',
+  },
+  timeline: {
+    title: 'Runs',
+    skied: '{{distance}} skied',
+    run: 'Run {{number}}',
+    runLabel: 'Run {{number}}, {{name}}, {{vertical}} down, {{distance}}, max {{speed}}',
+    lift: 'Lift',
+    liftLabel: 'Lift {{name}}, {{vertical}} up, {{duration}}',
+    break: 'Break',
+    fastest: 'Fastest run',
+  },
+  run: {
+    position: 'Run {{number}} of {{total}}',
+    speedChart: 'Speed along the run, up to {{speed}}',
+    altitudeChart: 'Altitude along the run, from {{top}} to {{bottom}}',
+    average: 'average {{speed}}',
+  },
+  drive: { title: 'Drive left out', detail: '{{start}}–{{end}}, {{distance}} by road' },
+  photos: { title: 'Photos', label: 'Photo taken at {{time}}' },
+  records: {
+    verticalM: 'New record: most vertical',
+    maxSpeedKmh: 'New record: top speed',
+    distanceM: 'New record: longest distance',
+    runCount: 'New record: most runs',
+    margin: '{{margin}} more than {{date}}',
+  },
+  comparison: {
+    title: 'Compared with {{date}}',
+    wholeDay: 'Counting all of today’s recordings',
+    firstDay: 'Your first day in Traccia',
+    firstDayDetail: 'Save it, and your next days will have records to beat.',
+  },
+  notices: {
+    noPoints: {
+      title: 'No GPS position was recorded',
+      detail: 'There is nothing to save. Next time, start outdoors with a view of the sky.',
+    },
+    noRun: {
+      title: 'No runs in this recording',
+      detail: 'A run is a descent of at least {{vertical}}. You can still save it to your journal.',
+    },
+    noResort: {
+      title: 'No trail map for this route',
+      detail:
+        'Runs and lifts come from your altitude. If we know the resort, its names appear once the day has uploaded.',
+    },
+    suspect: {
+      title: 'This speed looks too high',
+      detail:
+        'Above {{speed}}, a day earns no pins and counts for no challenge. If a drive is to blame, trim it.',
+    },
+    mockLocation: {
+      title: 'Simulated location',
+      detail: 'Another app supplied this route, so it earns no pins and counts for no challenge.',
+    },
+    noMovement: {
+      title: 'Stopped automatically',
+      detail: 'You had not moved for 2 hours, so the day ends at your last movement.',
+    },
+    pointLimit: {
+      title: 'Maximum length reached',
+      detail: 'Recording stopped at its limit. Save this one and start a new one.',
+    },
+    damaged: {
+      title: 'Part of this recording was damaged',
+      detail: 'We recovered everything else. The route may have a short gap.',
+    },
+    trimmed: { title: 'Trimmed', detail: 'Only {{start}}–{{end}} counts.' },
+  },
+  summary: {
+    save: 'Save day',
+    saved: 'Saved to your journal',
+    saveFailed: 'Your day could not be saved, but it is still here. Free some space and try again.',
+    share: 'Share',
+    challenge: 'Challenge',
+    challengeLabel: 'Challenge a friend',
+    discard: 'Discard',
+    discardTitle: 'Discard this recording?',
+    discardMessage: 'Its route, runs and photos will be deleted for good.',
+    discardFailed: 'The recording could not be discarded. Try again.',
+    keep: 'Keep it',
+  },
+  trim: {
+    title: 'Trim',
+    subtitle: 'Cut what was not skiing',
+    start: 'Start',
+    end: 'End',
+    earlier: '{{edge}} one minute earlier',
+    later: '{{edge}} one minute later',
+    reset: 'Reset',
+    apply: 'Apply',
+  },
+};

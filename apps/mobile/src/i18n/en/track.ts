@@ -1,1 +1,160 @@
-export const track = {};
+export const track = {
+  start: 'Start',
+  pause: 'Pause',
+  resume: 'Resume',
+  stop: 'Stop',
+  ready: {
+    title: 'Ready to ski',
+    nearResort: 'Nearest resort · {{distance}} away',
+    atResort: 'You are at this resort',
+    noResort: 'Runs and lifts are detected on any mountain.',
+    intro: 'Start once and put your phone away. Traccia counts every run and lift.',
+    mapReady: 'Trail map ready offline',
+    signedOut: 'You need a free account to keep your days.',
+    lastDay: 'Last day · {{date}}',
+    mapLabel: 'Map of your surroundings',
+  },
+  gps: {
+    good: 'GPS',
+    goodLabel: 'GPS signal is good',
+    weak: 'Weak GPS',
+    searching: 'Finding GPS',
+    lost: 'No GPS',
+    lostNotice: 'No GPS position for {{age}}. Recording continues when the signal returns.',
+    blockedNotice: 'Location is off, so nothing is being recorded.',
+  },
+  status: {
+    recording: 'Recording',
+    paused: 'Paused',
+    interrupted: 'Interrupted',
+    stopped: 'Not saved yet',
+  },
+  activity: {
+    run: 'Run {{number}}',
+    lift: 'On a lift',
+    idle: 'Resting',
+    vehicle: 'On the road, not counted',
+    other: 'Moving',
+    waiting: 'Ready when you are',
+    lastRun: 'Last run',
+    duration: 'Duration {{time}}',
+  },
+  mapLabel: 'Map of your route so far',
+  recenter: 'Centre the map on me',
+  storageNotice:
+    'Your phone is full. Free some space and keep Traccia open, or the latest runs may be lost.',
+  interrupted: {
+    notice: 'Traccia was closed while recording. Your day is safe up to {{time}}.',
+  },
+  stopDialog: {
+    title: 'Finish your day?',
+    message: 'You can review and trim it before saving. For a break, use Pause.',
+    confirm: 'Finish',
+    cancel: 'Keep going',
+  },
+  unsaved: { title: 'Your day is waiting', review: 'Review and save' },
+  otherAccount: {
+    title: 'Another account is recording',
+    message: 'That recording stays private. Its owner can sign in on this phone to save it.',
+    signedOutTitle: 'Still recording',
+    signedOutMessage: 'You were signed out, but your day is safe. Sign in to see it and save it.',
+    stop: 'Stop that recording',
+    stopTitle: 'Stop that recording?',
+    stopMessage: 'What it has recorded stays on this phone until its owner signs in.',
+  },
+  battery: {
+    title: 'GPS drains the battery',
+    message:
+      'Tracking all day uses a lot of battery, and more in the cold. Start fully charged, keep your phone in a warm pocket and save some charge for an emergency.',
+    confirm: 'Got it',
+  },
+  always: {
+    title: 'Keep recording in your pocket',
+    message:
+      'If you allow location “Always”, Traccia can carry on when the system closes it. It only uses this while you record.',
+    confirm: 'Allow always',
+  },
+  blockers: {
+    permissionDenied: {
+      title: 'Location is turned off',
+      message:
+        'Traccia needs your precise location to record runs and lifts. Your route stays private to you.',
+    },
+    impreciseLocation: {
+      title: 'Precise location is off',
+      message:
+        'An approximate position cannot tell a run from a lift. Turn on precise location for Traccia.',
+    },
+    servicesDisabled: {
+      title: 'Location services are off',
+      message:
+        'Turn on location in your phone’s settings, so that Traccia can record runs and lifts.',
+    },
+    trackingFailed: {
+      title: 'GPS did not start',
+      message: 'Your phone did not let Traccia start tracking. Keep the app open and try again.',
+    },
+    storageFull: {
+      title: 'No room to record',
+      message: 'Traccia cannot write to your phone’s storage. Free some space and try again.',
+    },
+  },
+  bar: { label: '{{status}}. Open Track' },
+  camera: {
+    open: 'Take a photo',
+    shutter: 'Shutter',
+    flip: 'Switch camera',
+    stillRecording: 'Still recording',
+    added: 'Photo added to your route',
+    failed: 'The photo could not be saved. Check your free space and try again.',
+    limitReached: 'This day has reached its limit of {{count}} photos.',
+    deniedTitle: 'Camera access is off',
+    deniedMessage:
+      'Allow the camera to pin photos to your route. Your recording carries on either way.',
+    errorTitle: 'The camera did not start',
+    errorMessage: 'Another app may be using it. Your recording carries on.',
+    back: 'Back to recording',
+  },
+  emergency: {
+    open: 'SOS',
+    openLabel: 'SOS, emergency',
+    title: 'Emergency',
+    subtitle: 'Read your position to the operator.',
+    call: 'Call 112',
+    callFailed: 'This device cannot make calls. Dial 112 from a phone.',
+    latitude: 'Latitude',
+    longitude: 'Longitude',
+    north: 'N',
+    south: 'S',
+    east: 'E',
+    west: 'W',
+    altitude: 'Altitude',
+    accuracy: 'Accuracy',
+    age: 'Updated',
+    ageValue: '{{age}} ago',
+    unknown: 'Unknown',
+    nearestSlope: 'Nearest slope',
+    slopeDistance: '{{resort}} · {{distance}} away',
+    stale: 'This position is old. Tell the operator if you have moved since.',
+    searching: 'Finding your position. Do not wait for it: you can call now.',
+    noAccess:
+      'Location is off, so your position is unknown. Look for the number on the nearest slope marker.',
+    allow: 'Turn on',
+    advice: 'Plant crossed skis uphill of an injured person, keep them warm and do not move them.',
+  },
+  notifications: {
+    service: { title: 'Recording your ski day', body: 'Tap to see your runs.' },
+    noMovement: {
+      title: 'Recording stopped',
+      body: 'You have not moved for 2 hours. Open Traccia to save your day.',
+    },
+    pointLimit: {
+      title: 'Recording stopped',
+      body: 'This recording reached its maximum length. Save it and start a new one.',
+    },
+    storageFull: {
+      title: 'Your phone is full',
+      body: 'Free some space, so that Traccia can keep your latest runs.',
+    },
+  },
+};

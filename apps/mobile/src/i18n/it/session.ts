@@ -1,3 +1,124 @@
 import type { Translations } from '../en';
 
-export const session: Translations['session'] = {};
+export const session: Translations['session'] = {
+  untitled: 'Giornata sugli sci',
+  stats: {
+    vertical: 'Dislivello',
+    runs: 'Discese',
+    maxSpeed: 'Vel. max',
+    max: 'Max',
+    distance: 'Distanza',
+    lifts: 'Risalite',
+    average: 'Media',
+    speed: 'Velocità',
+    altitude: 'Quota',
+    time: 'Tempo',
+  },
+  map: {
+    label: 'Mappa del percorso',
+    expand: 'Apri la mappa',
+    empty: 'Nessun percorso da mostrare',
+    hint: 'Tocca una discesa o scorrile una a una.',
+  },
+  profile: {
+    label: 'Profilo altimetrico, da {{low}} a {{high}}',
+    skiing: 'in discesa',
+    lifts: 'in risalita',
+    resting: 'in sosta',
+  },
+  timeline: {
+    title: 'Discese',
+    skied: '{{distance}} sciati',
+    run: 'Discesa {{number}}',
+    runLabel:
+      'Discesa {{number}}, {{name}}, {{vertical}} di dislivello, {{distance}}, massima {{speed}}',
+    lift: 'Impianto',
+    liftLabel: 'Impianto {{name}}, {{vertical}} di salita, {{duration}}',
+    break: 'Sosta',
+    fastest: 'Discesa più veloce',
+  },
+  run: {
+    position: 'Discesa {{number}} di {{total}}',
+    speedChart: 'Velocità lungo la discesa, fino a {{speed}}',
+    altitudeChart: 'Quota lungo la discesa, da {{top}} a {{bottom}}',
+    average: 'media {{speed}}',
+  },
+  drive: { title: 'Tragitto in auto escluso', detail: '{{start}}–{{end}}, {{distance}} su strada' },
+  photos: { title: 'Foto', label: 'Foto scattata alle {{time}}' },
+  records: {
+    verticalM: 'Nuovo record di dislivello',
+    maxSpeedKmh: 'Nuovo record di velocità',
+    distanceM: 'Nuovo record di distanza',
+    runCount: 'Nuovo record di discese',
+    margin: '{{margin}} in più del record precedente ({{date}})',
+  },
+  comparison: {
+    title: 'Confronto: {{date}}',
+    wholeDay: 'Con tutte le registrazioni di oggi',
+    firstDay: 'La tua prima giornata su Traccia',
+    firstDayDetail: 'Salvala, e le prossime avranno dei record da battere.',
+  },
+  notices: {
+    noPoints: {
+      title: 'Nessuna posizione GPS registrata',
+      detail:
+        'Non c’è nulla da salvare. La prossima volta avvia all’aperto, con il cielo in vista.',
+    },
+    noRun: {
+      title: 'Nessuna discesa in questa registrazione',
+      detail:
+        'Una discesa ha almeno {{vertical}} di dislivello. Puoi comunque salvarla nel diario.',
+    },
+    noResort: {
+      title: 'Nessuna mappa piste per questo percorso',
+      detail:
+        'Discese e risalite sono ricavate dalla quota. Se conosciamo la località, i nomi compaiono dopo il caricamento.',
+    },
+    suspect: {
+      title: 'Questa velocità sembra troppo alta',
+      detail:
+        'Oltre {{speed}} la giornata non dà pin e non vale per le sfide. Se è colpa di un tratto in auto, taglialo.',
+    },
+    mockLocation: {
+      title: 'Posizione simulata',
+      detail: 'Il percorso arriva da un’altra app: non dà pin e non vale per le sfide.',
+    },
+    noMovement: {
+      title: 'Terminata automaticamente',
+      detail: 'Nessun movimento per 2 ore: la giornata finisce al tuo ultimo spostamento.',
+    },
+    pointLimit: {
+      title: 'Durata massima raggiunta',
+      detail: 'La registrazione si è fermata al limite. Salvala e avviane una nuova.',
+    },
+    damaged: {
+      title: 'Una parte della registrazione è danneggiata',
+      detail:
+        'Abbiamo recuperato tutto il resto. Il percorso potrebbe avere una breve interruzione.',
+    },
+    trimmed: { title: 'Tagliata', detail: 'Conta solo il tratto {{start}}–{{end}}.' },
+  },
+  summary: {
+    save: 'Salva',
+    saved: 'Salvata nel diario',
+    saveFailed: 'La giornata non è stata salvata, ma è ancora qui. Libera spazio e riprova.',
+    share: 'Condividi',
+    challenge: 'Sfida',
+    challengeLabel: 'Sfida un amico',
+    discard: 'Elimina',
+    discardTitle: 'Eliminare la registrazione?',
+    discardMessage: 'Percorso, discese e foto verranno eliminati per sempre.',
+    discardFailed: 'Impossibile eliminare la registrazione. Riprova.',
+    keep: 'Tienila',
+  },
+  trim: {
+    title: 'Taglia',
+    subtitle: 'Togli quello che non è sci',
+    start: 'Inizio',
+    end: 'Fine',
+    earlier: '{{edge}} un minuto prima',
+    later: '{{edge}} un minuto dopo',
+    reset: 'Ripristina',
+    apply: 'Applica',
+  },
+};

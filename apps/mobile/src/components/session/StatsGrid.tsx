@@ -1,0 +1,69 @@
+import type { SessionStats } from '@traccia/domain/tracking';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useFormatters } from '../../hooks/useFormatters';
+import { spacing } from '../../theme';
+import { Row, Stat } from '../ui';
+
+const NARROW_WINDOW_WIDTH = 360;
+
+export function StatsGrid({ stats }: { stats: SessionStats }): ReactElement {
+  const { t } = useTranslation();
+  const { formatHeight, formatNumber, formatSpeed, formatDistance } = useFormatters();
+  const largeSize = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 38 : 48;
+  return (
+    <View style={styles.grid}>
+      <Row align="flex-start">
+        <Stat
+          label={t('session.stats.vertical')}
+          {...formatHeight(stats.verticalM)}
+          size={largeSize}
+          style={styles.first}
+          testID="stat-vertical"
+        />
+        <Stat
+          label={t('session.stats.runs')}
+          value={formatNumber(stats.runCount)}
+          size={largeSize}
+          style={styles.second}
+          testID="stat-runs"
+        />
+        <Stat
+          label={t('session.stats.maxSpeed')}
+          {...formatSpeed(stats.maxSpeedKmh)}
+          size={largeSize}
+          style={styles.third}
+          testID="stat-max-speed"
+        />
+      </Row>
+      <Row align="flex-start">
+        <Stat
+          label={t('session.stats.distance')}
+          {...formatDistance(stats.distanceM)}
+          style={styles.first}
+          testID="stat-distance"
+        />
+        <Stat
+          label={t('session.stats.lifts')}
+          value={formatNumber(stats.liftCount)}
+          style={styles.second}
+          testID="stat-lifts"
+        />
+        <Stat
+          label={t('session.stats.average')}
+          {...formatSpeed(stats.avgSpeedKmh, 1)}
+          style={styles.third}
+          testID="stat-average-speed"
+        />
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { gap: spacing.md },
+  first: { flexGrow: 45, flexBasis: 0 },
+  second: { flexGrow: 22, flexBasis: 0 },
+  third: { flexGrow: 33, flexBasis: 0 },
+});
