@@ -2,6 +2,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from '../components/ui/ErrorBoundary';
 import { useUser } from '../hooks/useUser';
+import { RentalAdviceScreen } from '../screens/RentalAdviceScreen';
+import { RentalCounterScreen } from '../screens/RentalCounterScreen';
+import { RentalMapScreen } from '../screens/RentalMapScreen';
+import { RentalProfileScreen } from '../screens/RentalProfileScreen';
 import { ShareScreen } from '../screens/ShareScreen';
 import { TrendsScreen } from '../screens/TrendsScreen';
 import type { RootStackParamList } from './routes';
@@ -18,6 +22,10 @@ export function RootStack(): ReactElement {
       screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
     >
       <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="RentalAdvice" component={RentalAdviceScreen} />
+      <Stack.Screen name="RentalCounter" component={RentalCounterScreen} />
+      <Stack.Screen name="RentalMap" component={RentalMapScreen} />
+      <Stack.Screen name="RentalProfile" component={RentalProfileScreen} />
 
       {/* These close when the user changes, which returns to the prior screen after a 401. */}
       {user && (

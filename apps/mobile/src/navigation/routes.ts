@@ -1,9 +1,14 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Achievement } from '@traccia/domain/journal';
+import type { ShopFilters } from '@traccia/domain/rentals';
+import type { Resort } from '@traccia/domain/resorts';
 
 export const RESORT_TABS = ['map', 'weather', 'snow', 'cameras', 'safety', 'rentals'] as const;
 export type ResortTab = (typeof RESORT_TABS)[number];
+
+/** What the rental screens need of a resort. */
+export type RentalResort = Pick<Resort, 'id' | 'name' | 'lat' | 'lon' | 'timeZone'>;
 
 export type TabParamList = {
   Resorts: undefined;
@@ -20,6 +25,12 @@ export type RootStackParamList = {
   Settings: undefined;
 
   ResortDetail: { resortId: string; tab?: ResortTab };
+
+  /** Without `profileId`, the form creates a profile. */
+  RentalProfile: { resort: RentalResort; profileId?: string };
+  RentalAdvice: { resort: RentalResort; profileId: string };
+  RentalCounter: { resort: RentalResort; profileId: string };
+  RentalMap: { resort: RentalResort; filters: ShopFilters };
 
   DayDetail: { localDate: string };
   Trends: undefined;

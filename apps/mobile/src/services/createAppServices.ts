@@ -1,9 +1,11 @@
 import type { PlatformServices } from '../platform/PlatformServices';
+import { createRentalStore, type RentalStore } from '../store/rentalStore';
 import { startProfileSync } from './account/profileSync';
 import { createCoreServices, type CoreServices } from './createCoreServices';
 import { createJournalServices, type JournalServices } from './journal';
 
 export interface AppServices extends CoreServices, JournalServices {
+  rentalStore: RentalStore;
   /** Resolves when the first screen can be shown. It never rejects. */
   ready: Promise<void>;
 }
@@ -12,11 +14,12 @@ export interface AppServices extends CoreServices, JournalServices {
 export function createAppServices(platform: PlatformServices): AppServices {
   const core = createCoreServices(platform);
   const journalServices = createJournalServices(core);
+  const rentalStore = createRentalStore(platform.keyValueStorage);
 
-  const ready = core.restored.then(() => {
+  const ready = Promise.all([core.restored, rentalStore.hydrated]).then(() => {
     startProfileSync(core);
     journalServices.journalSync.start();
   });
 
-  return { ...core, ...journalServices, ready };
+  return { ...core, ...journalServices, rentalStore, ready };
 }

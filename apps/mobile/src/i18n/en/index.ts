@@ -3,6 +3,7 @@ import { common } from './common';
 import { gpx } from './gpx';
 import { journal } from './journal';
 import { rentals } from './rentals';
+import { rentalShops } from './rentalShops';
 import { replay } from './replay';
 import { resorts } from './resorts';
 import { session } from './session';
@@ -12,6 +13,21 @@ import { track } from './track';
 import { trophy } from './trophy';
 import { watch } from './watch';
 
-export const en = { account, common, gpx, journal, rentals, replay, resorts, session, settings, social, track, trophy, watch };
+export const en = {
+  account,
+  common,
+  gpx,
+  journal,
+  rentals,
+  rentalShops,
+  replay,
+  resorts,
+  session,
+  settings,
+  social,
+  track,
+  trophy,
+  watch,
+};
 
 export type Translations = typeof en;

@@ -4,6 +4,7 @@ import { common } from './common';
 import { gpx } from './gpx';
 import { journal } from './journal';
 import { rentals } from './rentals';
+import { rentalShops } from './rentalShops';
 import { replay } from './replay';
 import { resorts } from './resorts';
 import { session } from './session';
@@ -13,4 +14,19 @@ import { track } from './track';
 import { trophy } from './trophy';
 import { watch } from './watch';
 
-export const it: Translations = { account, common, gpx, journal, rentals, replay, resorts, session, settings, social, track, trophy, watch };
+export const it: Translations = {
+  account,
+  common,
+  gpx,
+  journal,
+  rentals,
+  rentalShops,
+  replay,
+  resorts,
+  session,
+  settings,
+  social,
+  track,
+  trophy,
+  watch,
+};
