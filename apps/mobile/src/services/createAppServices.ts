@@ -3,8 +3,10 @@ import { createRentalStore, type RentalStore } from '../store/rentalStore';
 import { startProfileSync } from './account/profileSync';
 import { createCoreServices, type CoreServices } from './createCoreServices';
 import { createJournalServices, type JournalServices } from './journal';
+import { Recorder } from './recording/Recorder';
 
 export interface AppServices extends CoreServices, JournalServices {
+  recorder: Recorder;
   rentalStore: RentalStore;
   /** Resolves when the first screen can be shown. It never rejects. */
   ready: Promise<void>;
@@ -14,12 +16,14 @@ export interface AppServices extends CoreServices, JournalServices {
 export function createAppServices(platform: PlatformServices): AppServices {
   const core = createCoreServices(platform);
   const journalServices = createJournalServices(core);
+  const recorder = new Recorder({ ...core, journal: journalServices.journal });
+  core.account.addDeletionHandler((userId) => recorder.deleteUserData(userId));
   const rentalStore = createRentalStore(platform.keyValueStorage);
 
-  const ready = Promise.all([core.restored, rentalStore.hydrated]).then(() => {
+  const ready = Promise.all([core.restored, rentalStore.hydrated, recorder.refresh()]).then(() => {
     startProfileSync(core);
     journalServices.journalSync.start();
   });
 
-  return { ...core, ...journalServices, rentalStore, ready };
+  return { ...core, ...journalServices, recorder, rentalStore, ready };
 }
