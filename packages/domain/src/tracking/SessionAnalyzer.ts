@@ -2,7 +2,7 @@ import type { GeoPoint } from '../geo';
 import { MeasuredTrack } from './points/MeasuredTrack';
 import { findResortId } from './resort';
 import { classifyWaypoints } from './segments/classifyWaypoints';
-import { detectRideInProgress } from './segments/mappedRides';
+import { detectUnfinishedRide } from './segments/mappedRides';
 import { measureSpan } from './segments/measureSpan';
 import { isStop, type Span } from './segments/spans';
 import {
@@ -17,8 +17,6 @@ import type { AnalyzedSession, Run, Segment, SessionStats, TimeRange, TrackPoint
 
 /** Segments are settled at a checkpoint, after at least this many further waypoints. */
 const MIN_CHECKPOINT_INTERVAL = 48;
-/** A lift ride is final once this many waypoints follow it. */
-const SETTLED_RIDE_MARGIN = 12;
 /** The current speed is 0 once the last point is older than this. */
 const MAX_SPEED_AGE_MS = 15_000;
 
@@ -27,7 +25,7 @@ export interface LiveSnapshot {
   currentSpeedKmh: number;
   /** The newest point that passed the filter. */
   lastPoint: TrackPoint | null;
-  /** A lift ride shows here from its start, and counts in `stats` when it nears the top. */
+  /** A lift ride shows here near its start, before it counts in `stats`. */
   currentSegment: Segment | null;
   /** The latest run before `currentSegment`. */
   lastRun: Run | null;
@@ -122,7 +120,9 @@ export class SessionAnalyzer {
     this.track.update(this.pauses);
     while (this.nextCheckpoint < this.track.settledWaypointCount) this.settleSegments();
     const { waypoints } = this.track;
-    return this.classifyOpenRange(waypoints.length - 1).map((span) => measureSpan(waypoints, span));
+    return this.classifyOpenRange(waypoints.length - 1).map((span) =>
+      measureSpan(this.track, span),
+    );
   }
 
   private classifyOpenRange(end: number): Span[] {
@@ -132,12 +132,12 @@ export class SessionAnalyzer {
   private settleSegments(): void {
     const checkpoint = this.nextCheckpoint;
     const spans = this.classifyOpenRange(checkpoint);
+    // Once a run follows a ride, no later point can extend the ride or change what precedes it.
+    const lastRunIndex = spans.findLastIndex(({ kind }) => kind === 'run');
     const lastRideIndex = spans.findLastIndex(
-      ({ kind, end }) => kind === 'lift' && end <= checkpoint - SETTLED_RIDE_MARGIN,
+      ({ kind }, index) => kind === 'lift' && index < lastRunIndex,
     );
-    const segments = spans
-      .slice(0, lastRideIndex + 1)
-      .map((span) => measureSpan(this.track.waypoints, span));
+    const segments = spans.slice(0, lastRideIndex + 1).map((span) => measureSpan(this.track, span));
     this.settledSegments.push(...segments);
     this.settledStats = addSegmentStats(this.settledStats, segments);
     this.openStart = spans[lastRideIndex]?.end ?? this.openStart;
@@ -160,8 +160,8 @@ export class SessionAnalyzer {
     const last = openSegments.at(-1);
     if (!last || last.segment.type === 'lift') return last?.segment ?? null;
     const { waypoints } = this.track;
-    const ride = detectRideInProgress(waypoints, { start: last.span.start, end: last.span.end });
-    return ride ? measureSpan(waypoints, ride).segment : last.segment;
+    const ride = detectUnfinishedRide(waypoints, { start: last.span.start, end: last.span.end });
+    return ride ? measureSpan(this.track, ride).segment : last.segment;
   }
 
   private findLastMovementT(): number {

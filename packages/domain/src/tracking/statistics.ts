@@ -42,9 +42,11 @@ export function addSegmentStats(
     if (segment.type === 'vehicle') continue;
     totals.distanceM += segment.distanceM;
     totals.movingS += Math.round(movingS);
-    totals.maxSpeedKmh = Math.max(totals.maxSpeedKmh, maxSpeedKmh);
+    // Once there is a run, only runs set the maximum: the rest holds short drives and indoor noise.
+    if (totals.runCount === 0) totals.maxSpeedKmh = Math.max(totals.maxSpeedKmh, maxSpeedKmh);
     if (segment.type === 'lift') totals.liftCount++;
     if (segment.type === 'run') {
+      totals.maxSpeedKmh = Math.max(totals.runCount > 0 ? totals.maxSpeedKmh : 0, maxSpeedKmh);
       totals.runCount++;
       totals.skiDistanceM += segment.distanceM;
       totals.verticalM += segment.verticalM;

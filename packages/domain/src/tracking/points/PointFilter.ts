@@ -10,17 +10,27 @@ const QUORUM_POINT_COUNT = REVOCABLE_POINT_COUNT + 1;
 /** First points this far from the next one are a position that the phone had cached. */
 const CACHED_POSITION_DISTANCE_M = 3000;
 
+export interface KeptPoint extends TrackPoint {
+  /** The distance from the previous kept point, and the sum of those distances so far. */
+  stepM: number;
+  pathM: number;
+}
+
 export function hasValidCoordinates({ lat, lon }: GeoPoint): boolean {
   return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0);
 }
 
-export function isJump(from: TrackPoint, to: TrackPoint): boolean {
-  return calculateDistanceM(from, to) > (MAX_JUMP_SPEED_MS * (to.t - from.t)) / 1000;
+export function exceedsJumpSpeed(distanceM: number, durationMs: number): boolean {
+  return distanceM * 1000 > MAX_JUMP_SPEED_MS * durationMs;
+}
+
+function isJump(from: TrackPoint, to: TrackPoint): boolean {
+  return exceedsJumpSpeed(calculateDistanceM(from, to), to.t - from.t);
 }
 
 /** Stage 1: drops invalid, inaccurate, repeated and outlying points. */
 export class PointFilter {
-  readonly points: TrackPoint[] = [];
+  readonly points: KeptPoint[] = [];
   /** The first `confirmedCount` points never change. */
   confirmedCount = 0;
   /** The latest dropped jumps, as long as they agree with each other. */
@@ -29,25 +39,21 @@ export class PointFilter {
   addPoint(point: TrackPoint): void {
     if (!hasValidCoordinates(point) || (point.accuracyM ?? 0) > MAX_ACCURACY_M) return;
     const lastPoint = this.points[this.points.length - 1];
-    if (lastPoint && point.t <= lastPoint.t) return;
+    if (!lastPoint) return this.keepPoint(point, 0);
+    if (point.t <= lastPoint.t) return;
 
-    if (lastPoint && this.isCachedPosition(lastPoint, point) && !isJump(lastPoint, point)) {
+    const stepM = calculateDistanceM(lastPoint, point);
+    if (exceedsJumpSpeed(stepM, point.t - lastPoint.t)) return this.rejectPoint(point);
+    if (this.confirmedCount === 0 && stepM > CACHED_POSITION_DISTANCE_M) {
       this.points.length = 0;
-    } else if (lastPoint && isJump(lastPoint, point)) {
-      this.rejectPoint(point);
-      return;
+      return this.keepPoint(point, 0);
     }
-    this.keepPoint(point);
+    this.keepPoint(point, stepM);
   }
 
-  private isCachedPosition(lastPoint: TrackPoint, point: TrackPoint): boolean {
-    return (
-      this.confirmedCount === 0 && calculateDistanceM(lastPoint, point) > CACHED_POSITION_DISTANCE_M
-    );
-  }
-
-  private keepPoint(point: TrackPoint): void {
-    this.points.push(point);
+  private keepPoint({ t, lat, lon, altM, accuracyM, speedMs }: TrackPoint, stepM: number): void {
+    const pathM = (this.points[this.points.length - 1]?.pathM ?? 0) + stepM;
+    this.points.push({ t, lat, lon, altM, accuracyM, speedMs, stepM, pathM });
     this.confirmedCount = Math.max(this.confirmedCount, this.points.length - REVOCABLE_POINT_COUNT);
     if (this.rejectedPoints.length > 0) this.rejectedPoints = [];
   }
@@ -57,13 +63,17 @@ export class PointFilter {
     if (lastRejectedPoint && point.t <= lastRejectedPoint.t) return;
     if (lastRejectedPoint && isJump(lastRejectedPoint, point)) this.rejectedPoints = [];
     this.rejectedPoints.push(point);
-    if (this.rejectedPoints.length < QUORUM_POINT_COUNT) return;
+    if (this.rejectedPoints.length === QUORUM_POINT_COUNT) this.acceptQuorum(this.rejectedPoints);
+  }
 
-    // A jump to a confirmed point can remain. The next stage counts no distance across it.
-    const quorum = this.rejectedPoints;
+  /** A jump from a confirmed point can remain. The next stage counts no distance across it. */
+  private acceptQuorum(quorum: readonly TrackPoint[]): void {
     while (this.points.length > this.confirmedCount && isJump(this.points.at(-1)!, quorum[0]!)) {
       this.points.pop();
     }
-    quorum.forEach((quorumPoint) => this.keepPoint(quorumPoint));
+    for (const point of quorum) {
+      const lastPoint = this.points.at(-1);
+      this.keepPoint(point, lastPoint ? calculateDistanceM(lastPoint, point) : 0);
+    }
   }
 }

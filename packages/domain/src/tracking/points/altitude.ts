@@ -1,6 +1,6 @@
 import type { TrackPoint } from '../types';
 
-export const ALTITUDE_WINDOW_MS = 10_000;
+const ALTITUDE_WINDOW_MS = 10_000;
 const MAX_NEIGHBOR_COUNT = 5;
 
 const sortedAltitudes = new Float64Array(2 * MAX_NEIGHBOR_COUNT + 1);

@@ -1,6 +1,8 @@
 import type { Waypoint } from '../points/waypoints';
 import type { TrailIndex } from '../trailIndex/TrailIndex';
-import { detectClimbRides, detectClimbs } from './climbs';
+import { detectClimbRides } from './climbRides';
+import { findClimbs } from './climbs';
+import { joinSplitRides } from './joinSplitRides';
 import { detectMappedRides } from './mappedRides';
 import { detectRun } from './runs';
 import { fillGaps, isStop, type IndexRange, type Span } from './spans';
@@ -24,7 +26,7 @@ function detectBreaks(waypoints: readonly Waypoint[], range: IndexRange): Span[]
 }
 
 function detectOtherClimbs(waypoints: readonly Waypoint[], range: IndexRange): Span[] {
-  return detectClimbs(waypoints, range).map((climb) => ({ kind: 'climb', ...climb }));
+  return findClimbs(waypoints, range).map((climb) => ({ kind: 'climb', ...climb }));
 }
 
 function detectTraverses(waypoints: readonly Waypoint[], range: IndexRange): Span[] {
@@ -60,5 +62,6 @@ export function classifyWaypoints(
   for (const detect of DETECTORS) {
     spans = fillGaps(spans, range, (gap) => detect(waypoints, gap, trailIndex));
   }
+  spans = joinSplitRides(waypoints, spans);
   return fillGaps(spans, range, (gap) => [{ kind: 'idle', ...gap }]);
 }

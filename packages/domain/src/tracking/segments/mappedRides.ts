@@ -1,119 +1,96 @@
-import type { Lift, LiftType } from '../../trailMaps';
+import type { LiftType } from '../../trailMaps';
 import type { Waypoint } from '../points/waypoints';
-import type { LineMatch } from '../trailIndex/LineIndex';
-import { findLegs, getDurationS, getGainM, isStop, type IndexRange, type Span } from './spans';
+import { findPasses, type Pass } from './passes';
+import { getDurationS, getGainM, isStop, sumStepsM, type IndexRange, type Span } from './spans';
 
-/** A visit to a lift's line survives this many waypoints away from it, such as position spikes. */
-const MAX_STRAY_WAYPOINT_COUNT = 4;
-/** Moving this far back along the line ends a pass. */
-const MIN_REVERSAL_M = 30;
-/** The share of the line that a ride covers. GPS is poor inside stations. */
+/** The share of its line that a whole ride covers. GPS is poor inside stations. */
 const MIN_COVERAGE = 0.7;
-const MAX_MEAN_OFFSET_M = 25;
+/** The mean distance from the line: at most this, and at most this share of a short ride. */
+const MAX_OFFSET_M = 25;
+const MAX_OFFSET_PER_PROGRESS = 0.25;
 const MIN_RIDE_SPEED_MS = 0.5;
 const MAX_RIDE_SPEED_MS: Record<LiftType, number> = { drag: 8, chair: 8, gondola: 10, cable: 15 };
-/** A pass that loses more altitude than this goes downhill, whichever way the line is drawn. */
-const MAX_RIDE_DROP_M = 15;
-/** A download stays this close to the cable. A skier below it does not. */
-const MAX_DOWNLOAD_MEAN_OFFSET_M = 10;
-const MIN_PROGRESS_IN_PROGRESS_M = 60;
+/** A level lift can seem to lose this much altitude. A skier beside it loses more. */
+const MAX_RIDE_DROP_M = 5;
+const MAX_RIDE_DROP_PER_PROGRESS = 0.03;
 
-interface Visit {
-  lift: Lift;
-  indexes: number[];
-  matches: LineMatch<Lift>[];
+/** A ride to or from a middle station climbs this much, and faster than anyone walks uphill. */
+const MIN_PARTIAL_GAIN_M = 30;
+const MIN_PARTIAL_SPEED_MS = 1.5;
+const MIN_UNFINISHED_PROGRESS_M = 50;
+
+/**
+ * A download is close to the cable, no faster than it, straight and steady. A skier beside the
+ * lift is not. GPS is less accurate in a cabin than on a chair, and nobody rides a drag lift down.
+ */
+const DOWNLOAD_LIMITS = {
+  chair: { maxOffsetM: 8, maxSpeedMs: 6, minStraightness: 0.92, maxSpeedSpread: 1.5 },
+  gondola: { maxOffsetM: 15, maxSpeedMs: 7.5, minStraightness: 0.85, maxSpeedSpread: 1.8 },
+  cable: { maxOffsetM: 25, maxSpeedMs: 13, minStraightness: 0.85, maxSpeedSpread: 1.8 },
+};
+
+function getSpeedMs(waypoints: readonly Waypoint[], pass: Pass): number {
+  return pass.progressM / getDurationS(waypoints, pass);
 }
 
-/** A movement in one direction along the line of a lift. */
-interface Pass extends IndexRange {
-  lift: Lift;
-  isTowardTop: boolean;
-  progressM: number;
-  coverage: number;
-  meanOffsetM: number;
+function followsLine(waypoints: readonly Waypoint[], pass: Pass): boolean {
+  const speedMs = getSpeedMs(waypoints, pass);
+  return (
+    pass.meanOffsetM <= Math.min(MAX_OFFSET_M, MAX_OFFSET_PER_PROGRESS * pass.progressM) &&
+    speedMs >= MIN_RIDE_SPEED_MS &&
+    speedMs <= MAX_RIDE_SPEED_MS[pass.lift.type]
+  );
 }
 
-function findVisits(waypoints: readonly Waypoint[], range: IndexRange): Visit[] {
-  const visits: Visit[] = [];
-  const latestVisits = new Map<Lift, Visit>();
-  for (let index = range.start; index <= range.end; index++) {
-    for (const match of waypoints[index]!.lifts) {
-      let visit = latestVisits.get(match.feature);
-      if (
-        !visit ||
-        index - visit.indexes[visit.indexes.length - 1]! > MAX_STRAY_WAYPOINT_COUNT + 1
-      ) {
-        visit = { lift: match.feature, indexes: [], matches: [] };
-        latestVisits.set(match.feature, visit);
-        visits.push(visit);
-      }
-      visit.indexes.push(index);
-      visit.matches.push(match);
-    }
-  }
-  return visits;
+/** A lift without altitudes can be drawn in either direction, so a clear gain overrides it. */
+function isUphill(waypoints: readonly Waypoint[], pass: Pass): boolean {
+  const gainM = getGainM(waypoints, pass) || 0;
+  const maxDropM = Math.max(MAX_RIDE_DROP_M, MAX_RIDE_DROP_PER_PROGRESS * pass.progressM);
+  return pass.isTowardTop ? gainM >= -maxDropM : gainM >= MIN_PARTIAL_GAIN_M;
 }
 
-function findPasses(waypoints: readonly Waypoint[], { lift, indexes, matches }: Visit): Pass[] {
-  const getAlongM = (position: number): number => matches[position]!.alongM;
-  const legs = findLegs({ start: 0, end: indexes.length - 1 }, getAlongM, MIN_REVERSAL_M);
-  return legs.map(({ start, end, isRising }) => {
-    const progressM = Math.abs(getAlongM(end) - getAlongM(start));
-    // The queue and the exit move along the line too, but slowly or sideways.
-    const isRidden = (position: number): boolean => {
-      const waypoint = waypoints[indexes[position]!]!;
-      const stepProgressM = Math.abs(getAlongM(position) - getAlongM(position - 1));
-      return !isStop(waypoint) && stepProgressM >= 0.7 * waypoint.stepM;
-    };
-    let first = start;
-    let last = end;
-    while (first < last - 1 && !isRidden(first + 1)) first++;
-    while (last > first + 1 && !isRidden(last)) last--;
-
-    let offsetSumM = 0;
-    for (let position = first; position <= last; position++)
-      offsetSumM += matches[position]!.offsetM;
-    return {
-      start: indexes[first]!,
-      end: indexes[last]!,
-      lift,
-      isTowardTop: isRising,
-      progressM,
-      coverage: progressM / matches[0]!.lineLengthM,
-      meanOffsetM: offsetSumM / (last - first + 1),
-    };
-  });
+function isDownload(waypoints: readonly Waypoint[], pass: Pass): boolean {
+  if (pass.lift.type === 'drag') return false;
+  const limits = DOWNLOAD_LIMITS[pass.lift.type];
+  if (pass.meanOffsetM > limits.maxOffsetM) return false;
+  if (pass.progressM < limits.minStraightness * sumStepsM(waypoints, pass)) return false;
+  const speedsMs = waypoints
+    .slice(pass.start + 1, pass.end + 1)
+    .filter((waypoint) => !isStop(waypoint))
+    .map(({ stepM, stepS }) => stepM / stepS)
+    .sort((a, b) => a - b);
+  const getPercentile = (share: number): number =>
+    speedsMs[Math.floor(share * speedsMs.length)] ?? NaN;
+  return (
+    getPercentile(0.5) <= limits.maxSpeedMs &&
+    getPercentile(0.9) <= limits.maxSpeedSpread * getPercentile(0.5)
+  );
 }
 
 function classifyPass(waypoints: readonly Waypoint[], pass: Pass): 'lift' | 'download' | null {
-  const speedMs = pass.progressM / getDurationS(waypoints, pass);
-  if (speedMs < MIN_RIDE_SPEED_MS || speedMs > MAX_RIDE_SPEED_MS[pass.lift.type]) return null;
-  if (pass.meanOffsetM > MAX_MEAN_OFFSET_M) return null;
-  const gainM = getGainM(waypoints, pass);
-  if (pass.isTowardTop ? !(gainM < -MAX_RIDE_DROP_M) : gainM > MAX_RIDE_DROP_M) return 'lift';
-  const isDownload = pass.lift.type !== 'drag' && pass.meanOffsetM <= MAX_DOWNLOAD_MEAN_OFFSET_M;
-  return isDownload ? 'download' : null;
-}
-
-function findAllPasses(waypoints: readonly Waypoint[], range: IndexRange): Pass[] {
-  return findVisits(waypoints, range).flatMap((visit) => findPasses(waypoints, visit));
+  if (!followsLine(waypoints, pass)) return null;
+  if (pass.coverage < MIN_COVERAGE) {
+    const isPartialRide =
+      getGainM(waypoints, pass) >= MIN_PARTIAL_GAIN_M &&
+      getSpeedMs(waypoints, pass) >= MIN_PARTIAL_SPEED_MS;
+    return isPartialRide ? 'lift' : null;
+  }
+  if (isUphill(waypoints, pass)) return 'lift';
+  return isDownload(waypoints, pass) ? 'download' : null;
 }
 
 /** Among parallel lifts, the best pass covers the most distance at the smallest offset. */
 function scorePass({ progressM, coverage, meanOffsetM }: Pass): number {
-  return (progressM * coverage) / (meanOffsetM + MAX_MEAN_OFFSET_M);
+  return (progressM * coverage) / (meanOffsetM + MAX_OFFSET_M);
 }
 
-/** Rides along a mapped lift from one end to the other, uphill or downhill, in time order. */
+/** Rides along a mapped lift, uphill or downhill, in time order. */
 export function detectMappedRides(waypoints: readonly Waypoint[], range: IndexRange): Span[] {
-  const passes = findAllPasses(waypoints, range)
-    .filter((pass) => pass.coverage >= MIN_COVERAGE)
-    .sort((a, b) => scorePass(b) - scorePass(a));
   const rides: Span[] = [];
-  for (const pass of passes) {
+  for (const pass of findPasses(waypoints, range).sort((a, b) => scorePass(b) - scorePass(a))) {
     const kind = classifyPass(waypoints, pass);
     if (!kind) continue;
-    // Chained lifts overlap a little at their shared station.
+    // Chained lifts overlap a little at their shared station, and parallel lifts overlap fully.
     let { start, end } = pass;
     for (const ride of rides) {
       if (ride.start <= start && ride.end > start) start = ride.end;
@@ -121,20 +98,20 @@ export function detectMappedRides(waypoints: readonly Waypoint[], range: IndexRa
     }
     if (end - start >= MIN_COVERAGE * (pass.end - pass.start)) {
       rides.push({ kind, start, end, lift: pass.lift });
+      rides.sort((a, b) => a.start - b.start);
     }
   }
-  return rides.sort((a, b) => a.start - b.start);
+  return rides;
 }
 
-/** The unfinished uphill ride that `range` ends in, if there is one. */
-export function detectRideInProgress(
+/** The uphill ride that `range` ends in, when it is too short to count yet. */
+export function detectUnfinishedRide(
   waypoints: readonly Waypoint[],
   range: IndexRange,
 ): Span | null {
-  const [pass] = findAllPasses(waypoints, range)
-    .filter((candidate) => candidate.end >= range.end - 1)
-    .filter((candidate) => candidate.progressM >= MIN_PROGRESS_IN_PROGRESS_M)
-    .filter((candidate) => classifyPass(waypoints, candidate) === 'lift')
+  const [pass] = findPasses(waypoints, range)
+    .filter(({ end, progressM }) => end >= range.end - 1 && progressM >= MIN_UNFINISHED_PROGRESS_M)
+    .filter((candidate) => followsLine(waypoints, candidate) && getGainM(waypoints, candidate) > 0)
     .sort((a, b) => a.meanOffsetM - b.meanOffsetM);
   return pass ? { kind: 'lift', start: pass.start, end: range.end, lift: pass.lift } : null;
 }

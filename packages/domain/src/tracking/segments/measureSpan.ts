@@ -1,8 +1,10 @@
+import type { MeasuredTrack } from '../points/MeasuredTrack';
 import type { Waypoint } from '../points/waypoints';
 import { calculateAvgSpeedKmh, roundSpeedKmh, type MeasuredSegment } from '../statistics';
 import type { Segment } from '../types';
 import { findLargestDrop } from './runs';
-import { findMainSlope, measureSlopeTimes } from './slopes';
+import { findMainSlope } from './mainSlope';
+import { measureSlopeTimes } from './slopeTimes';
 import { getGainM, type Span } from './spans';
 
 function findMaxSpeedKmh(waypoints: readonly Waypoint[], span: Span): number {
@@ -15,7 +17,8 @@ function findMaxSpeedKmh(waypoints: readonly Waypoint[], span: Span): number {
 }
 
 /** Stage 5: the figures and the names of one span. */
-export function measureSpan(waypoints: readonly Waypoint[], span: Span): MeasuredSegment {
+export function measureSpan(track: MeasuredTrack, span: Span): MeasuredSegment {
+  const { waypoints } = track;
   const first = waypoints[span.start]!;
   const last = waypoints[span.end]!;
   const distanceM = Math.round(last.totalDistanceM - first.totalDistanceM);
@@ -45,7 +48,7 @@ export function measureSpan(waypoints: readonly Waypoint[], span: Span): Measure
           slopeId: slope?.id ?? null,
           slopeName: slope?.name ?? null,
           difficulty: slope?.difficulty ?? null,
-          slopeTimes: measureSlopeTimes(waypoints, span),
+          slopeTimes: measureSlopeTimes(track, span),
         };
       }
       case 'idle':

@@ -1,9 +1,13 @@
 import type { Waypoint } from '../points/waypoints';
-import { getGainM, isStop, type IndexRange, type Span } from './spans';
+import { getGainM, isStop, sumStepsM, trimLevelEnds, type IndexRange, type Span } from './spans';
 
 const MIN_RUN_DROP_M = 30;
 /** Ground within this height of the top or the bottom of a descent is level. */
-const LEVEL_TOLERANCE_M = 5;
+const LEVEL_TOLERANCE_M = 3;
+/** Spending this long within this height of the top or the bottom is a rest outside the run. */
+const REST_TOLERANCE_M = 20;
+const MIN_REST_DURATION_S = 600;
+const MAX_WALKING_SPEED_MS = 1.5;
 
 /** The highest and the later lowest waypoint with the largest difference in altitude. */
 export function findLargestDrop(waypoints: readonly Waypoint[], range: IndexRange): IndexRange {
@@ -21,17 +25,43 @@ export function findLargestDrop(waypoints: readonly Waypoint[], range: IndexRang
   return drop;
 }
 
-/** The run in a `range` that has no climb. It lasts from the stop at the top to the one below. */
+function isWalking({ stepM, stepS }: Waypoint): boolean {
+  return stepM < MAX_WALKING_SPEED_MS * stepS;
+}
+
+function isRest(waypoint: Waypoint, removedS: number): boolean {
+  return isStop(waypoint) && removedS >= MIN_REST_DURATION_S;
+}
+
+function isRun(waypoints: readonly Waypoint[], range: IndexRange): boolean {
+  const dropM = -getGainM(waypoints, findLargestDrop(waypoints, range));
+  // A drop that is higher than it is long is an altitude error.
+  return dropM >= MIN_RUN_DROP_M && sumStepsM(waypoints, range) >= dropM;
+}
+
+/** `descent` from the last to the first walking step on the level ground at its ends. */
+function fitToMovement(
+  waypoints: readonly Waypoint[],
+  descent: IndexRange,
+  range: IndexRange,
+): IndexRange {
+  let { start, end } = trimLevelEnds(waypoints, descent, LEVEL_TOLERANCE_M, () => true);
+  while (start > range.start && !isWalking(waypoints[start]!)) start--;
+  while (end < range.end && !isWalking(waypoints[end + 1]!)) end++;
+  return isRun(waypoints, { start, end }) ? { start, end } : descent;
+}
+
+/** The run in a `range` that has no climb. */
 export function detectRun(waypoints: readonly Waypoint[], range: IndexRange): Span[] {
   const drop = findLargestDrop(waypoints, range);
-  if (!(-getGainM(waypoints, drop) >= MIN_RUN_DROP_M)) return [];
-
-  let { start, end } = drop;
-  const topM = waypoints[start]!.altM - LEVEL_TOLERANCE_M;
-  const bottomM = waypoints[end]!.altM + LEVEL_TOLERANCE_M;
-  while (waypoints[start + 1]!.altM >= topM) start++;
-  while (waypoints[end - 1]!.altM <= bottomM) end--;
-  while (start > range.start && !isStop(waypoints[start]!)) start--;
-  while (end < range.end && !isStop(waypoints[end + 1]!)) end++;
-  return [{ kind: 'run', start, end }];
+  if (!isRun(waypoints, drop)) return [];
+  const descent = trimLevelEnds(
+    waypoints,
+    fitToMovement(waypoints, drop, range),
+    REST_TOLERANCE_M,
+    isRest,
+  );
+  return isRun(waypoints, descent)
+    ? [{ kind: 'run', ...fitToMovement(waypoints, descent, range) }]
+    : [];
 }

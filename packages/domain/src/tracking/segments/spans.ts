@@ -1,3 +1,4 @@
+import { calculateDistanceM } from '../../geo';
 import type { Lift } from '../../trailMaps';
 import type { Waypoint } from '../points/waypoints';
 
@@ -33,6 +34,39 @@ export function sumStepsM(waypoints: readonly Waypoint[], { start, end }: IndexR
   let lengthM = 0;
   for (let index = start + 1; index <= end; index++) lengthM += waypoints[index]!.stepM;
   return lengthM;
+}
+
+/** The straight distance between the ends of `range` over the distance travelled. */
+export function getStraightness(waypoints: readonly Waypoint[], range: IndexRange): number {
+  return (
+    calculateDistanceM(waypoints[range.start]!, waypoints[range.end]!) / sumStepsM(waypoints, range)
+  );
+}
+
+/**
+ * Removes the level ends of a climb or a descent: everything up to the last `isBoundary` step
+ * within `toleranceM` of the start's altitude, and from the first one within it of the end's.
+ */
+export function trimLevelEnds(
+  waypoints: readonly Waypoint[],
+  range: IndexRange,
+  toleranceM: number,
+  isBoundary: (waypoint: Waypoint, removedS: number) => boolean,
+): IndexRange {
+  const isLevel = (start: number, end: number): boolean =>
+    Math.abs(getGainM(waypoints, { start, end })) <= toleranceM;
+  let { start, end } = range;
+  for (let index = start + 1; index < end && isLevel(range.start, index); index++) {
+    if (isBoundary(waypoints[index]!, getDurationS(waypoints, { start: range.start, end: index })))
+      start = index;
+  }
+  for (let index = end - 1; index > start && isLevel(index, range.end); index--) {
+    if (
+      isBoundary(waypoints[index + 1]!, getDurationS(waypoints, { start: index, end: range.end }))
+    )
+      end = index;
+  }
+  return { start, end };
 }
 
 /** Returns `spans`, which are in order, with the results of `classify` for the rest of `range`. */
