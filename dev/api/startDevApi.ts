@@ -20,8 +20,6 @@ export interface DevApiOptions {
   port: number;
   /** An OpenSkiData directory to seed in place of the drawn resorts. */
   resortDirectory?: string;
-  /** For a copy of a database that is already seeded. */
-  skipSeed?: boolean;
   onMail?: (mail: CaughtMail) => void;
 }
 
@@ -35,7 +33,7 @@ export interface DevApi {
 
 /** Starts the production app with stand-ins, on a database that it creates, migrates and seeds. */
 export async function startDevApi(options: DevApiOptions): Promise<DevApi> {
-  const { databaseUrl, host = '127.0.0.1', port, resortDirectory, skipSeed, onMail } = options;
+  const { databaseUrl, host = '127.0.0.1', port, resortDirectory, onMail } = options;
   await createDatabaseIfMissing(databaseUrl);
   const db = createDatabase(databaseUrl, { allowExitOnIdle: true });
   await migrateDatabase(db);
@@ -60,8 +58,7 @@ export async function startDevApi(options: DevApiOptions): Promise<DevApi> {
 
   try {
     const url = await app.listen({ host, port });
-    if (!skipSeed)
-      await seedDatabase({ ...dependencies, log: app.log, apiUrl: url, resortDirectory });
+    await seedDatabase({ ...dependencies, log: app.log, apiUrl: url, resortDirectory });
     return { url, dependencies, inbox: mailCatcher.inbox, close };
   } catch (error) {
     await close();

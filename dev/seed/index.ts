@@ -4,6 +4,7 @@ import { seedJournal } from './seedJournal';
 import { seedOperator } from './seedOperator';
 import { seedRentals } from './seedRentals';
 import { seedResorts } from './seedResorts';
+import { seedTrophy } from './seedTrophy';
 import { seedUsers } from './seedUsers';
 
 /** Runs on every start of the dev API, so each step is idempotent. */
@@ -13,5 +14,6 @@ export async function seedDatabase(context: SeedContext): Promise<void> {
   await seedResorts(context);
   await seedConditions(context);
   await seedRentals(context);
+  await seedTrophy(context);
   await seedJournal(context);
 }

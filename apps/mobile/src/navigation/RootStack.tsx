@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from '../components/ui/ErrorBoundary';
 import { useUser } from '../hooks/useUser';
+import { PinHistoryScreen } from '../screens/PinHistoryScreen';
+import { RankingScreen } from '../screens/RankingScreen';
 import { RentalAdviceScreen } from '../screens/RentalAdviceScreen';
 import { RentalCounterScreen } from '../screens/RentalCounterScreen';
 import { RentalMapScreen } from '../screens/RentalMapScreen';
@@ -32,6 +34,8 @@ export function RootStack(): ReactElement {
         <Stack.Group navigationKey={user.id}>
           <Stack.Screen name="Trends" component={TrendsScreen} />
           <Stack.Screen name="Share" component={ShareScreen} />
+          <Stack.Screen name="Ranking" component={RankingScreen} />
+          <Stack.Screen name="PinHistory" component={PinHistoryScreen} />
         </Stack.Group>
       )}
     </Stack.Navigator>

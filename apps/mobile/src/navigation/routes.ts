@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Achievement } from '@traccia/domain/journal';
+import type { RankingScope } from '@traccia/domain/trophy';
 import type { ShopFilters } from '@traccia/domain/rentals';
 import type { Resort } from '@traccia/domain/resorts';
 
@@ -35,6 +36,9 @@ export type RootStackParamList = {
   DayDetail: { localDate: string };
   Trends: undefined;
   Share: Achievement;
+
+  Ranking: { seasonId: string; scope: RankingScope };
+  PinHistory: { seasonId: string };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
