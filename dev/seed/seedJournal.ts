@@ -77,6 +77,7 @@ async function uploadDemoDay(
   });
   const { id: sessionId } = await saveSession(
     context,
+    context.log,
     userId,
     randomUUID(),
     createSessionUpload(day),
