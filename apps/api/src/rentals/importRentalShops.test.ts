@@ -85,6 +85,14 @@ describe('importRentalShops', () => {
     expect(await listRentalShops(api.db)).toEqual([]);
   });
 
+  it('matches a shop whose apostrophe has become typographic', async () => {
+    await importRows(HEADER, "Livigno;Dall'Orso;46,53;10,13;1;sci;30");
+
+    const result = await importRows(HEADER, 'Livigno;Dall’Orso;46,53;10,13;1;sci;30');
+
+    expect(result).toMatchObject({ createdCount: 0, updatedCount: 1 });
+  });
+
   it('stores markup in a name as text', async () => {
     await importRows(HEADER, 'Livigno;<script>alert(1)</script>;46,53;10,13;1;sci;30');
 

@@ -10,7 +10,7 @@ import {
 } from '@traccia/domain/rentals';
 import { sql } from 'kysely';
 import { CellError, normalizeKeyword } from './csv/cellParsers';
-import { parseRentalCsv, type ShopDraft } from './csv/parseRentalCsv';
+import { getShopKey, parseRentalCsv, type ShopDraft } from './csv/parseRentalCsv';
 import { insertShop, listRentalShops, replaceShop } from './repository';
 import type { RentalDependencies } from './service';
 
@@ -89,10 +89,6 @@ function mergeShop(draft: ShopDraft, resort: ResortEntry, stored?: RentalShop): 
   if (result.success) return result.data;
   const problems = result.error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
   throw new CellError(`${problems.join('; ')}.`);
-}
-
-function getShopKey(resortId: string, name: string): string {
-  return `${resortId}/${name.toLowerCase()}`;
 }
 
 function planChanges(

@@ -1,14 +1,14 @@
 import { calculateRentalPriceCents } from './rentalPrices';
 import type { AgeGroup, Equipment, RentalOffer, RentalShop, RentalTier } from './shopSchemas';
 
-const TIER_INDEX: Record<RentalTier, number> = { basic: 0, standard: 1, premium: 2 };
+const TIER_RANKS: Record<RentalTier, number> = { basic: 0, standard: 1, premium: 2 };
 
 /** The nearest type of ski, for a shop that lacks the recommended one. */
-const SUBSTITUTES: Partial<Record<Equipment, Equipment>> = {
-  pisteSkis: 'allMountainSkis',
-  allMountainSkis: 'pisteSkis',
-  freerideSkis: 'allMountainSkis',
-};
+const SUBSTITUTES = new Map<Equipment, Equipment>([
+  ['pisteSkis', 'allMountainSkis'],
+  ['allMountainSkis', 'pisteSkis'],
+  ['freerideSkis', 'allMountainSkis'],
+]);
 
 /** What one person rents. The skis or snowboard come first, and `tier` applies to them only. */
 export interface RentalPackage {
@@ -32,6 +32,7 @@ export interface QuoteGap {
 export interface PackageQuote {
   lines: QuoteLine[];
   gaps: QuoteGap[];
+  totalCents: number;
 }
 
 export interface RentalQuote {
@@ -49,14 +50,22 @@ interface ItemOptions {
   lines: readonly QuoteLine[];
 }
 
-type LinesByEquipment = Map<Equipment, QuoteLine[]>;
+/** A shop's offers at the price of the rental days, by age group and by each of their items. */
+type LineIndex = Record<AgeGroup, Map<Equipment, QuoteLine[]>>;
 
-export function isBoard(equipment: Equipment): boolean {
-  return equipment === 'snowboard' || SUBSTITUTES[equipment] !== undefined;
+/** A chosen line and, through `previous`, those chosen before it. */
+interface Selection {
+  line: QuoteLine;
+  previous: Selection | null;
+  totalCents: number;
 }
 
-function indexLines(shop: RentalShop, dayCount: number): Record<AgeGroup, LinesByEquipment> {
-  const index: Record<AgeGroup, LinesByEquipment> = { adult: new Map(), child: new Map() };
+export function isBoard(equipment: Equipment): boolean {
+  return equipment === 'snowboard' || SUBSTITUTES.has(equipment);
+}
+
+function indexLines(shop: RentalShop, dayCount: number): LineIndex {
+  const index: LineIndex = { adult: new Map(), child: new Map() };
   for (const offer of shop.offers) {
     const line = { offer, priceCents: calculateRentalPriceCents(offer.prices, dayCount) };
     for (const equipment of offer.equipment) {
@@ -68,49 +77,72 @@ function indexLines(shop: RentalShop, dayCount: number): Record<AgeGroup, LinesB
   return index;
 }
 
-/** The lines at or above `tier`, or else those of the highest tier below it. */
-function filterByTier(lines: readonly QuoteLine[], tier: RentalTier): QuoteLine[] {
-  let highestIndex = 0;
-  for (const { offer } of lines) highestIndex = Math.max(highestIndex, TIER_INDEX[offer.tier]);
-  const minIndex = Math.min(TIER_INDEX[tier], highestIndex);
-  return lines.filter(({ offer }) => TIER_INDEX[offer.tier] >= minIndex);
+function findHighestTierRank(lines: readonly QuoteLine[]): number {
+  return lines.reduce((rank, { offer }) => Math.max(rank, TIER_RANKS[offer.tier]), 0);
 }
 
-function sumPrices(lines: readonly QuoteLine[]): number {
-  return lines.reduce((sum, line) => sum + line.priceCents, 0);
+function isSupplied(equipment: Equipment, selection: Selection | null): boolean {
+  if (!selection) return false;
+  return (
+    selection.line.offer.equipment.includes(equipment) || isSupplied(equipment, selection.previous)
+  );
 }
 
 /** Tries every way to supply the items, since a set can be cheaper or dearer than its parts. */
-function findCheapestLines(items: readonly ItemOptions[], chosenLines: QuoteLine[]): QuoteLine[] {
-  const nextItem = items.find(
-    ({ equipment }) => !chosenLines.some(({ offer }) => offer.equipment.includes(equipment)),
-  );
-  if (!nextItem) return chosenLines;
-  return nextItem.lines
-    .map((line) => findCheapestLines(items, [...chosenLines, line]))
-    .reduce((cheapest, lines) => (sumPrices(lines) < sumPrices(cheapest) ? lines : cheapest));
+function findCheapestSelection(
+  items: readonly ItemOptions[],
+  itemIndex: number,
+  previous: Selection | null,
+): Selection | null {
+  const item = items[itemIndex];
+  if (!item) return previous;
+  if (isSupplied(item.equipment, previous)) {
+    return findCheapestSelection(items, itemIndex + 1, previous);
+  }
+
+  let cheapest: Selection | null = null;
+  for (const line of item.lines) {
+    const totalCents = (previous?.totalCents ?? 0) + line.priceCents;
+    const candidate = findCheapestSelection(items, itemIndex + 1, { line, previous, totalCents });
+    if (candidate && (!cheapest || candidate.totalCents < cheapest.totalCents))
+      cheapest = candidate;
+  }
+  return cheapest;
+}
+
+function listSelectedLines(selection: Selection | null): QuoteLine[] {
+  const lines: QuoteLine[] = [];
+  for (let entry = selection; entry; entry = entry.previous) lines.push(entry.line);
+  return lines.reverse();
+}
+
+/** Stock without any price counts for both age groups. */
+function isStocked(
+  shop: RentalShop,
+  index: LineIndex,
+  ageGroup: AgeGroup,
+  equipment: Equipment,
+): boolean {
+  if (index[ageGroup].has(equipment)) return true;
+  const hasAnyPrice = index.adult.has(equipment) || index.child.has(equipment);
+  return !hasAnyPrice && shop.equipment.includes(equipment);
 }
 
 function quotePackage(
   shop: RentalShop,
-  index: Record<AgeGroup, LinesByEquipment>,
+  index: LineIndex,
   { ageGroup, tier, equipment: packageEquipment }: RentalPackage,
 ): PackageQuote {
-  const isUnpriced = (equipment: Equipment): boolean =>
-    shop.equipment.includes(equipment) &&
-    !index.adult.has(equipment) &&
-    !index.child.has(equipment);
-  const isAvailable = (equipment: Equipment): boolean =>
-    index[ageGroup].has(equipment) || isUnpriced(equipment);
-
   const items: ItemOptions[] = [];
   const gaps: QuoteGap[] = [];
   for (const requested of packageEquipment) {
-    const equipment = isAvailable(requested) ? requested : (SUBSTITUTES[requested] ?? requested);
+    const equipment = isStocked(shop, index, ageGroup, requested)
+      ? requested
+      : (SUBSTITUTES.get(requested) ?? requested);
     const lines = index[ageGroup].get(equipment);
     // Shops that publish no price for poles hand them out with the skis.
     if (!lines && equipment === 'poles' && packageEquipment.some(isBoard)) continue;
-    if (!isAvailable(equipment)) {
+    if (!lines && !isStocked(shop, index, ageGroup, equipment)) {
       gaps.push({ type: 'missing', equipment: requested });
       continue;
     }
@@ -119,16 +151,18 @@ function quotePackage(
     if (!lines) {
       gaps.push({ type: 'unpriced', equipment });
     } else if (isBoard(equipment)) {
-      const tierLines = filterByTier(lines, tier);
-      if (tierLines.some(({ offer }) => TIER_INDEX[offer.tier] < TIER_INDEX[tier])) {
-        gaps.push({ type: 'lowerTier', equipment });
-      }
-      items.push({ equipment, lines: tierLines });
+      const minRank = Math.min(TIER_RANKS[tier], findHighestTierRank(lines));
+      if (minRank < TIER_RANKS[tier]) gaps.push({ type: 'lowerTier', equipment });
+      items.push({
+        equipment,
+        lines: lines.filter(({ offer }) => TIER_RANKS[offer.tier] >= minRank),
+      });
     } else {
       items.push({ equipment, lines });
     }
   }
-  return { lines: findCheapestLines(items, []), gaps };
+  const selection = findCheapestSelection(items, 0, null);
+  return { lines: listSelectedLines(selection), gaps, totalCents: selection?.totalCents ?? 0 };
 }
 
 /** Prices a party's packages at one shop, from its published offers only. */
@@ -143,7 +177,7 @@ export function quoteRental(
   return {
     packageQuotes,
     totalCents: hasLines
-      ? packageQuotes.reduce((sum, { lines }) => sum + sumPrices(lines), 0)
+      ? packageQuotes.reduce((sum, { totalCents }) => sum + totalCents, 0)
       : null,
     isComplete: packageQuotes.every(({ gaps }) =>
       gaps.every(({ type }) => type !== 'missing' && type !== 'unpriced'),

@@ -1,5 +1,4 @@
-import CheapRuler from 'cheap-ruler';
-import type { GeoPoint } from '../geo';
+import { calculateDistanceM, projectPoint, type GeoPoint } from '../geo';
 import { getWeekday, isClosedAllDay } from './openingHours';
 import type { Budget, RentalTrip } from './profileSchemas';
 import {
@@ -53,33 +52,41 @@ export interface RankingCriteria {
   userPosition: GeoPoint | null;
 }
 
-type MeasureDistance = (from: GeoPoint, to: GeoPoint) => number;
+/** A station with its offset from the resort's centre, computed once for all shops. */
+interface ProjectedStation {
+  station: LiftStation;
+  offset: { eastM: number; northM: number };
+}
 
 function findLiftDistance(
   point: GeoPoint,
-  { liftStations, resortCenter }: RankingCriteria,
-  measureDistanceM: MeasureDistance,
+  stations: readonly ProjectedStation[],
+  resortCenter: GeoPoint,
 ): ShopDistance {
+  const { eastM, northM } = projectPoint(point, resortCenter);
   let nearestStation: LiftStation | null = null;
-  let nearestDistanceM = Infinity;
-  for (const station of liftStations) {
-    const distanceM = measureDistanceM(point, station);
-    if (distanceM < nearestDistanceM) {
+  let lowestSquaredDistance = Infinity;
+  for (const { station, offset } of stations) {
+    const squaredDistance = (offset.eastM - eastM) ** 2 + (offset.northM - northM) ** 2;
+    if (squaredDistance < lowestSquaredDistance) {
       nearestStation = station;
-      nearestDistanceM = distanceM;
+      lowestSquaredDistance = squaredDistance;
     }
   }
   return nearestStation
-    ? { origin: 'lift', distanceM: nearestDistanceM, station: nearestStation }
-    : { origin: 'resortCenter', distanceM: measureDistanceM(point, resortCenter) };
+    ? { origin: 'lift', distanceM: Math.sqrt(lowestSquaredDistance), station: nearestStation }
+    : { origin: 'resortCenter', distanceM: calculateDistanceM(point, resortCenter) };
 }
 
-function countGaps(quote: RentalQuote, isCounted: (gap: QuoteGap) => boolean): number {
-  let gapCount = 0;
+function countGaps(quote: RentalQuote): Record<QuoteGap['type'] | 'missingBoard', number> {
+  const counts = { missingBoard: 0, missing: 0, otherType: 0, lowerTier: 0, unpriced: 0 };
   for (const { gaps } of quote.packageQuotes) {
-    for (const gap of gaps) if (isCounted(gap)) gapCount++;
+    for (const { type, equipment } of gaps) {
+      counts[type]++;
+      if (type === 'missing' && isBoard(equipment)) counts.missingBoard++;
+    }
   }
-  return gapCount;
+  return counts;
 }
 
 /** Lower is better, and an earlier element outweighs all later ones. */
@@ -88,13 +95,14 @@ function buildSortKey(entry: RankedShop, { packages, trip }: RankingCriteria): n
   const personDayCount = packages.length * trip.dayCount;
   const distanceCostCents =
     (liftDistance.distanceM / 1000) * DISTANCE_COST_CENTS_PER_KM[trip.budget] * personDayCount;
+  const gapCounts = countGaps(quote);
   return [
-    countGaps(quote, (gap) => gap.type === 'missing' && isBoard(gap.equipment)),
-    countGaps(quote, (gap) => gap.type === 'missing'),
+    gapCounts.missingBoard,
+    gapCounts.missing,
     Number(entry.isClosedOnFirstDay),
-    countGaps(quote, (gap) => gap.type === 'otherType'),
-    countGaps(quote, (gap) => gap.type === 'lowerTier'),
-    countGaps(quote, (gap) => gap.type === 'unpriced'),
+    gapCounts.otherType,
+    gapCounts.lowerTier,
+    gapCounts.unpriced,
     quote.totalCents === null ? shop.priceBand : 0,
     (quote.totalCents ?? 0) + distanceCostCents,
   ];
@@ -120,7 +128,7 @@ function assignBadges(ranking: readonly RankedShop[]): void {
   const [first] = ranking;
   if (!first || ranking.length === 1) return;
 
-  const hasEveryItem = countGaps(first.quote, (gap) => gap.type === 'missing') === 0;
+  const hasEveryItem = countGaps(first.quote).missing === 0;
   if (hasEveryItem && !first.isClosedOnFirstDay) first.badges.push('bestMatch');
 
   const fullyPriced = ranking.filter(({ quote }) => quote.isComplete && quote.totalCents !== null);
@@ -134,23 +142,24 @@ export function rankRentalShops(
   criteria: RankingCriteria,
 ): RankedShop[] {
   const { packages, trip, resortCenter, userPosition } = criteria;
-  const ruler = new CheapRuler(resortCenter.lat, 'meters');
-  const measureDistanceM: MeasureDistance = (from, to) =>
-    ruler.distance([from.lon, from.lat], [to.lon, to.lat]);
+  const stations = criteria.liftStations.map((station) => ({
+    station,
+    offset: projectPoint(station, resortCenter),
+  }));
   const isUserAtResort =
     userPosition !== null &&
-    findLiftDistance(userPosition, criteria, measureDistanceM).distanceM <= AT_RESORT_RADIUS_M;
+    findLiftDistance(userPosition, stations, resortCenter).distanceM <= AT_RESORT_RADIUS_M;
   const firstWeekday = getWeekday(trip.firstDate);
 
   const ranking = shops
     .map((shop) => {
-      const liftDistance = findLiftDistance(shop, criteria, measureDistanceM);
+      const liftDistance = findLiftDistance(shop, stations, resortCenter);
       const entry: RankedShop = {
         shop,
         quote: quoteRental(shop, packages, trip.dayCount),
         liftDistance,
         distance: isUserAtResort
-          ? { origin: 'user', distanceM: measureDistanceM(userPosition, shop) }
+          ? { origin: 'user', distanceM: calculateDistanceM(userPosition, shop) }
           : liftDistance,
         isClosedOnFirstDay: isClosedAllDay(shop.openingHours, firstWeekday),
         badges: [],

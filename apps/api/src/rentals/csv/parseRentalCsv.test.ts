@@ -15,6 +15,7 @@ describe('file layouts', () => {
       '\uFEFFLocalità;Negozio;Attrezzatura;1 giorno\r\nLivigno;Larice;casco;6,50\r\n',
     ],
     ['English headers and commas', 'resort,shop,equipment,1 day\nLivigno,Larice,helmet,6.50'],
+    ['mixed line ends', 'Località;Negozio;Attrezzatura;1 gg\r\nLivigno;Larice;;\n;;casco;6,5\r\n'],
     ['tabs', 'LOCALITA\tNEGOZIO\tATTREZZATURA\t1 GG\nLivigno\tLarice\tCASCO\t6,5'],
     [
       'a title, blank rows and a notes column',

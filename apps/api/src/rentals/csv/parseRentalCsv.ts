@@ -51,6 +51,11 @@ export interface ShopDraft {
   offers: RentalOffer[];
 }
 
+/** Ignores the name's case, and the typographic apostrophe that spreadsheets substitute. */
+export function getShopKey(resort: string, name: string): string {
+  return `${resort}/${name.toLowerCase().replaceAll('’', "'")}`;
+}
+
 /** Reads the cells of one row and records each failure in the table's errors. */
 class RowReader {
   constructor(
@@ -164,7 +169,7 @@ export function parseRentalCsv(text: string): { drafts: ShopDraft[]; errors: Ren
       continue;
     }
 
-    const key = `${normalizeKeyword(resort)}/${name.toLowerCase()}`;
+    const key = getShopKey(normalizeKeyword(resort), name);
     const draft = draftsByKey.get(key) ?? {
       firstRowNumber: row.rowNumber,
       resort,

@@ -27,7 +27,7 @@ const COLUMN_SPELLINGS = {
   equipment: ['attrezzatura'],
   tier: ['categoria'],
   ageGroup: ['età', 'age'],
-  notes: ['note'],
+  notes: ['note', 'osservazioni', 'commenti', 'remarks', 'comments'],
 } as const;
 
 /** A named column, or the day count of a price column. */
@@ -115,12 +115,14 @@ export function readTable(text: string): Table {
   if (text.includes(REPLACEMENT_CHARACTER) || text.includes('\0')) {
     return rejectTable(1, 'The file is not UTF-8 text. Save it as "CSV UTF-8".');
   }
-  const header = findHeader(text);
+  // Papa Parse splits on one kind of line end, and an edited file can mix them.
+  const lines = text.replace(/\r\n?/g, '\n');
+  const header = findHeader(lines);
   if (!header) {
     return rejectTable(1, 'No header row with the columns Località and Negozio was found.');
   }
 
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter: header.delimiter });
+  const { data, errors } = Papa.parse<string[]>(lines, { delimiter: header.delimiter });
   if (errors[0]) return rejectTable((errors[0].row ?? 0) + 1, `${errors[0].message}.`);
   const table = readRecords(data, header.rowIndex);
   return table.rows.length === 0 && table.errors.length === 0

@@ -93,9 +93,12 @@ export function ShopEstimate({ entry: { shop, quote }, context }: ShopEstimatePr
     <>
       {heading}
       <Card>
-        {quote.packageQuotes.map(({ lines, gaps }, index) => (
+        {quote.packageQuotes.map(({ lines, gaps, totalCents }, index) => (
           <View key={index} style={styles.renter}>
-            <Text variant="label">{renters[index]?.displayName}</Text>
+            <Text variant="label">
+              {renters[index]?.displayName}
+              {renters.length > 1 && lines.length > 0 && ` · ${formatPrice(totalCents)}`}
+            </Text>
             {lines.map((line, lineIndex) => (
               <EstimateLine
                 key={lineIndex}
