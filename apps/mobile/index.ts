@@ -23,6 +23,7 @@ import {
   nativeLifecycle,
   nativeLinks,
 } from './src/platform/native/system';
+import { nativeWatchLink } from './src/platform/native/watch';
 import { createAppServices } from './src/services/createAppServices';
 
 void SplashScreen.preventAutoHideAsync();
@@ -46,6 +47,7 @@ const services = createAppServices({
   sharing: nativeSharing,
   healthStore: createNativeHealthStore(),
   notifications: createNativeNotifications(),
+  watchLink: nativeWatchLink,
   map: nativeMap,
 });
 

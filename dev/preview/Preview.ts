@@ -4,6 +4,7 @@ import type { LocalNotification } from '@traccia/mobile/src/platform/notificatio
 import type { AppServices } from '@traccia/mobile/src/services/createAppServices';
 import { get, set } from 'idb-keyval';
 import { generateSkiDay } from '../sampleData/generateSkiDay';
+import { FakeWatch } from '../standIns/FakeWatch';
 import { type Route, RoutePlayer } from '../standIns/RoutePlayer';
 import { devApiClient } from './devApiClient';
 import type { SharedFile } from './standIns/BrowserSharing';
@@ -38,12 +39,14 @@ export interface PhoneOutput {
 /** The controls of one simulated phone, for the control panel and the end-to-end tests. */
 export class Preview {
   readonly player: RoutePlayer;
+  readonly watch: FakeWatch;
 
   constructor(
     readonly standIns: StandIns,
     readonly services: AppServices,
   ) {
     this.player = new RoutePlayer(standIns.location, standIns.clock);
+    this.watch = new FakeWatch(standIns.watchLink, standIns.clock);
   }
 
   async start(): Promise<void> {

@@ -2,7 +2,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { REPOSITORY_DIRECTORY } from '../environment';
 
-const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'apps/mobile/assets');
+const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'apps/mobile');
 
 const BACKGROUND = `
   <linearGradient id="sky" x2="0" y2="1">
@@ -10,6 +10,10 @@ const BACKGROUND = `
   </linearGradient>
   <rect width="1024" height="1024" fill="url(#sky)"/>
   <path d="M512 156 1024 776V1024H0V776Z" fill="#0B6BCB"/>`;
+
+const ROUND_BACKGROUND = `
+  <clipPath id="circle"><circle cx="512" cy="512" r="512"/></clipPath>
+  <g clip-path="url(#circle)">${BACKGROUND}</g>`;
 
 /** One carved track under a peak, on a canvas of 1024 units. */
 const MARK = `
@@ -21,11 +25,17 @@ const MARK = `
     538 506 531 497 522 500Z" fill="#fff"/>`;
 
 const IMAGES = [
-  { name: 'icon.png', sizePx: 1024, background: BACKGROUND, markScale: 1 },
+  { name: 'assets/icon.png', sizePx: 1024, background: BACKGROUND, markScale: 1 },
   // Android masks an adaptive icon and a splash icon to the middle two thirds.
-  { name: 'adaptive-icon.png', sizePx: 1024, background: '', markScale: 0.66 },
-  { name: 'splash-icon.png', sizePx: 512, background: '', markScale: 1 },
-  { name: 'notification-icon.png', sizePx: 96, background: '', markScale: 1.25 },
+  { name: 'assets/adaptive-icon.png', sizePx: 1024, background: '', markScale: 0.66 },
+  { name: 'assets/splash-icon.png', sizePx: 512, background: '', markScale: 1 },
+  { name: 'assets/notification-icon.png', sizePx: 96, background: '', markScale: 1.25 },
+  {
+    name: 'wear/src/main/res/mipmap-xxhdpi/ic_launcher.png',
+    sizePx: 192,
+    background: ROUND_BACKGROUND,
+    markScale: 1,
+  },
 ];
 
 async function renderIcons(): Promise<void> {
@@ -34,7 +44,7 @@ async function renderIcons(): Promise<void> {
       <g transform="translate(512 512) scale(${markScale}) translate(-512 -516)">${MARK}</g></svg>`;
     const image = sharp(Buffer.from(svg)).resize(sizePx);
     // The App Store rejects an icon with an alpha channel.
-    if (background) image.removeAlpha();
+    if (background === BACKGROUND) image.removeAlpha();
     await image.png({ compressionLevel: 9 }).toFile(path.join(OUTPUT_DIRECTORY, name));
   }
 }

@@ -3,6 +3,7 @@ import {
   type ConsoleMessage,
   expect,
   type JSHandle,
+  type Locator,
   type Page,
   type TestInfo,
 } from '@playwright/test';
@@ -168,12 +169,13 @@ export class Phone {
     return day;
   }
 
-  /** Writes `<name>.<variant>.png` and checks the screen with axe. */
-  capture(name: string): Promise<void> {
+  /** Writes `<name>.<variant>.png`, of the screen or of `element`, and checks the screen with axe. */
+  capture(name: string, element?: Locator): Promise<void> {
     const directory = process.env.CAPTURE_DIRECTORY ?? this.testInfo.outputDir;
     return captureScreen(
       this.page,
       path.join(directory, `${name}.${this.testInfo.project.name}.png`),
+      element,
     );
   }
 

@@ -1,4 +1,8 @@
+import { BarlowSemiCondensed_600SemiBold } from '@expo-google-fonts/barlow-semi-condensed/600SemiBold';
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
 import { type ReactElement, useEffect, useReducer, useState } from 'react';
 import type { Preview } from '../Preview';
 import { AccountSection } from './AccountSection';
@@ -6,6 +10,7 @@ import './panel.css';
 import { PhoneSection } from './PhoneSection';
 import { ReceivedSection } from './ReceivedSection';
 import { RouteSection } from './RouteSection';
+import { WatchSection } from './WatchSection';
 
 const REFRESH_INTERVAL_MS = 500;
 
@@ -13,6 +18,7 @@ const REFRESH_INTERVAL_MS = 500;
 const queryClient = new QueryClient({ defaultOptions: { queries: { networkMode: 'always' } } });
 
 export function ControlPanel({ preview }: { preview: Preview }): ReactElement {
+  useFonts({ Inter_400Regular, Inter_600SemiBold, BarlowSemiCondensed_600SemiBold });
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   // The stand-ins are plain mutable objects, so the panel reads them again on a timer.
   const [, refresh] = useReducer((count: number) => count + 1, 0);
@@ -42,6 +48,7 @@ export function ControlPanel({ preview }: { preview: Preview }): ReactElement {
         <AccountSection {...sectionProps} />
         <RouteSection {...sectionProps} />
         <PhoneSection {...sectionProps} />
+        <WatchSection {...sectionProps} />
         <ReceivedSection {...sectionProps} />
       </aside>
     </QueryClientProvider>

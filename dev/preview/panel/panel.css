@@ -12,7 +12,7 @@
   color: #f4f7fa;
   color-scheme: dark;
   font:
-    13px/1.4 system-ui,
+    13px/1.4 Inter_400Regular,
     sans-serif;
 }
 
@@ -89,8 +89,9 @@
   border-radius: 10px;
   background: var(--control);
   color: inherit;
-  font: inherit;
-  font-weight: 600;
+  font:
+    13px/1.4 Inter_600SemiBold,
+    sans-serif;
   text-align: center;
   cursor: pointer;
 }
@@ -117,11 +118,8 @@
   opacity: 0;
 }
 
-.panel :is(progress, input) {
-  accent-color: var(--primary);
-}
-
 .panel progress {
+  accent-color: var(--primary);
   width: 100%;
 }
 
@@ -180,4 +178,20 @@
     top: 2px;
     height: 16px;
   }
+}
+
+.panel input[role='switch'] {
+  flex: none;
+  width: 36px;
+  height: 22px;
+  margin: 0;
+  border-radius: 11px;
+  background: radial-gradient(circle, #fff 8px, transparent 9px) left / 22px no-repeat #46515e;
+  appearance: none;
+  cursor: pointer;
+}
+
+.panel input[role='switch']:checked {
+  background-color: var(--primary);
+  background-position: right;
 }

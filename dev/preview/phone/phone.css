@@ -23,7 +23,7 @@ textarea:focus {
   justify-content: space-between;
   padding: 0 7% 0 9%;
   font:
-    600 14px system-ui,
+    15px Inter_600SemiBold,
     sans-serif;
 }
 

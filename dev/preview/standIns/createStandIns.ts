@@ -8,6 +8,7 @@ import { FakeHealthStore } from '../../standIns/FakeHealthStore';
 import { FakeLinks } from '../../standIns/FakeLinks';
 import { FakeLocationProvider } from '../../standIns/FakeLocationProvider';
 import { FakeNotifications } from '../../standIns/FakeNotifications';
+import { FakeWatchLink } from '../../standIns/FakeWatchLink';
 import { DrawnCamera } from '../camera/DrawnCamera';
 import { API_URL } from '../devApiClient';
 import { svgMap } from '../map/svgMap';
@@ -27,6 +28,7 @@ export interface StandIns extends PlatformServices {
   sharing: BrowserSharing;
   healthStore: FakeHealthStore;
   notifications: FakeNotifications;
+  watchLink: FakeWatchLink;
 }
 
 function createBrowserDevice(): FakeDevice {
@@ -59,6 +61,7 @@ export async function createStandIns(): Promise<StandIns> {
     sharing: new BrowserSharing(),
     healthStore: new FakeHealthStore(),
     notifications: new FakeNotifications(),
+    watchLink: new FakeWatchLink(),
     map: svgMap,
   };
 }

@@ -9,6 +9,7 @@ import { FakeLinks } from '../../standIns/FakeLinks';
 import { FakeLocationProvider } from '../../standIns/FakeLocationProvider';
 import { FakeNotifications } from '../../standIns/FakeNotifications';
 import { FakeSharing } from '../../standIns/FakeSharing';
+import { FakeWatchLink } from '../../standIns/FakeWatchLink';
 import { InMemoryFiles } from '../../standIns/InMemoryFiles';
 import { InMemoryStorage } from '../../standIns/InMemoryStorage';
 import { FakeCamera } from './FakeCamera';
@@ -32,6 +33,7 @@ export interface TestPlatformServices extends PlatformServices {
   sharing: FakeSharing;
   healthStore: FakeHealthStore;
   notifications: FakeNotifications;
+  watchLink: FakeWatchLink;
   map: FakeMap;
 }
 
@@ -67,6 +69,7 @@ export function createTestPlatformServices(
     sharing: new FakeSharing(),
     healthStore: new FakeHealthStore(),
     notifications: new FakeNotifications(),
+    watchLink: new FakeWatchLink(),
     map: new FakeMap(),
     ...overrides,
     fetch: connectivity.wrapFetch(overrides.fetch ?? rejectRequest),

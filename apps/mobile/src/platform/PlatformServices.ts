@@ -6,6 +6,7 @@ import type { MapComponents } from './map';
 import type { Notifications } from './notifications';
 import type { KeyValueStorage, SecureStorage, SqlConnection } from './storage';
 import type { AppLifecycle, Clock, Connectivity, Device, Haptics, Links } from './system';
+import type { WatchLink } from './watch';
 
 /** Everything that the app needs from the phone. An entry point creates it. */
 export interface PlatformServices {
@@ -26,5 +27,6 @@ export interface PlatformServices {
   sharing: Sharing;
   healthStore: HealthStore;
   notifications: Notifications;
+  watchLink: WatchLink;
   map: MapComponents;
 }

@@ -4,9 +4,11 @@ import { startProfileSync } from './account/profileSync';
 import { createCoreServices, type CoreServices } from './createCoreServices';
 import { createJournalServices, type JournalServices } from './journal';
 import { Recorder } from './recording/Recorder';
+import { WatchController } from './watch/WatchController';
 
 export interface AppServices extends CoreServices, JournalServices {
   recorder: Recorder;
+  watchController: WatchController;
   rentalStore: RentalStore;
   /** Resolves when the first screen can be shown. It never rejects. */
   ready: Promise<void>;
@@ -25,5 +27,8 @@ export function createAppServices(platform: PlatformServices): AppServices {
     journalServices.journalSync.start();
   });
 
-  return { ...core, ...journalServices, recorder, rentalStore, ready };
+  const watchController = new WatchController({ ...core, recorder, ready });
+  watchController.start();
+
+  return { ...core, ...journalServices, recorder, rentalStore, watchController, ready };
 }

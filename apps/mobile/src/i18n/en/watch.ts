@@ -1,1 +1,28 @@
-export const watch = {};
+export const watch = {
+  status: {
+    idle: 'Ready to ski',
+    recording: 'Recording',
+    paused: 'Paused',
+    stopped: 'Day finished',
+  },
+  speed: 'Speed',
+  distance: 'Distance',
+  duration: 'Duration',
+  start: 'Start',
+  pause: 'Pause',
+  resume: 'Resume',
+  stop: 'Stop',
+  stopQuestion: 'Stop recording?',
+  stale: 'Not up to date',
+  unreachable: 'Phone not reachable',
+  notices: {
+    signIn: 'Sign in to Traccia on your phone first.',
+    location: 'Allow precise location for Traccia on your phone.',
+    firstStart: 'Start your first day on your phone.',
+    openApp: 'Open Traccia on your phone, then try again.',
+    storage: 'Free up some storage on your phone.',
+    otherAccount: 'Another account is recording on your phone.',
+    save: 'Save it on your phone.',
+    expired: 'That reached your phone too late. Try again.',
+  },
+};
