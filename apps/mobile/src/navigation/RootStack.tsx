@@ -3,12 +3,16 @@ import type { ReactElement } from 'react';
 import { ErrorBoundary } from '../components/ui/ErrorBoundary';
 import { useUser } from '../hooks/useUser';
 import { PinHistoryScreen } from '../screens/PinHistoryScreen';
+import { ProfileScreen } from '../screens/ProfileScreen';
 import { RankingScreen } from '../screens/RankingScreen';
 import { RentalAdviceScreen } from '../screens/RentalAdviceScreen';
 import { RentalCounterScreen } from '../screens/RentalCounterScreen';
 import { RentalMapScreen } from '../screens/RentalMapScreen';
 import { RentalProfileScreen } from '../screens/RentalProfileScreen';
+import { ResortDetailScreen } from '../screens/ResortDetailScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
 import { ShareScreen } from '../screens/ShareScreen';
+import { SignInScreen } from '../screens/SignInScreen';
 import { TrendsScreen } from '../screens/TrendsScreen';
 import type { RootStackParamList } from './routes';
 import { Tabs } from './Tabs';
@@ -24,6 +28,9 @@ export function RootStack(): ReactElement {
       screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
     >
       <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="ResortDetail" component={ResortDetailScreen} />
       <Stack.Screen name="RentalAdvice" component={RentalAdviceScreen} />
       <Stack.Screen name="RentalCounter" component={RentalCounterScreen} />
       <Stack.Screen name="RentalMap" component={RentalMapScreen} />
@@ -32,6 +39,7 @@ export function RootStack(): ReactElement {
       {/* These close when the user changes, which returns to the prior screen after a 401. */}
       {user && (
         <Stack.Group navigationKey={user.id}>
+          <Stack.Screen name="Profile" component={ProfileScreen} />
           <Stack.Screen name="Trends" component={TrendsScreen} />
           <Stack.Screen name="Share" component={ShareScreen} />
           <Stack.Screen name="Ranking" component={RankingScreen} />

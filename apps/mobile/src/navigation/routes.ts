@@ -24,6 +24,7 @@ export type RootStackParamList = {
 
   SignIn: undefined;
   Settings: undefined;
+  Profile: undefined;
 
   ResortDetail: { resortId: string; tab?: ResortTab };
 

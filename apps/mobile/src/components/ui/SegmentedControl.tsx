@@ -11,11 +11,14 @@ interface SegmentedControlProps<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function SegmentedControl<Value extends string | number>({
-  label, options, value, onChange,
+  label,
+  options,
+  value,
+  onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const { haptics } = useServices().platform;
@@ -35,7 +38,11 @@ export function SegmentedControl<Value extends string | number>({
             }}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
-              <Text variant="secondaryStrong" align="center" color={isSelected ? 'onSurface' : 'onSurfaceVariant'}>
+              <Text
+                variant="secondaryStrong"
+                align="center"
+                color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
+              >
                 {option.label}
               </Text>
             </View>
@@ -47,8 +54,17 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  track: { flexDirection: 'row', borderRadius: radii.control, backgroundColor: colors.surfaceVariant },
+  track: {
+    flexDirection: 'row',
+    borderRadius: radii.control,
+    backgroundColor: colors.surfaceVariant,
+  },
   touchArea: { flex: 1, minHeight: TOUCH_TARGET_SIZE, padding: 3 },
-  segment: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: radii.control - 2 },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    padding: spacing.xs,
+    borderRadius: radii.control - 2,
+  },
   selectedSegment: { backgroundColor: colors.selectedSegment },
 }));

@@ -30,3 +30,4 @@ export * from './Text';
 export * from './TextField';
 export * from './TintedIcon';
 export * from './Touchable';
+export * from './UnsavedChangesGuard';

@@ -15,12 +15,14 @@ export const account = {
   sendCode: 'Send code',
   codeTitle: 'Check your email',
   codeSentToAddress: 'We sent a code to {{email}}. It is valid for 10 minutes.',
-  codeSentToUser: 'We sent a code to the email address of {{username}}. It is valid for 10 minutes.',
+  codeSentToUser:
+    'We sent a code to the email address of {{username}}. It is valid for 10 minutes.',
   code: 'Six-digit code',
   confirm: 'Confirm',
   resendCode: 'Send a new code',
   codeResent: 'A new code is on its way.',
-  welcome: 'Signed in as {{username}}',
+  haveAccount: 'I have an account',
+  benefits: 'Record your ski days, keep them safe on every phone, and race your friends.',
   tokenRejected: 'You were signed out. Your ski days are safe; sign in again to see them.',
   errors: {
     username: 'Use 3 to 20 letters, digits, dots, hyphens or underscores.',

@@ -29,6 +29,12 @@ export const common = {
   previous: 'Previous',
   next: 'Next',
   position: '{{number}} of {{total}}',
+  unsaved: {
+    title: 'Discard your changes?',
+    message: 'What you entered has not been saved.',
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
+  },
   age: {
     now: 'just now',
     minutes: '{{count}} min ago',

@@ -1,1 +1,70 @@
-export const settings = { title: 'Settings' };
+export const settings = {
+  title: 'Settings',
+  signInHint: 'Record ski days, add friends and join the Trophy',
+  memberSince: '{{country}} · skiing with Traccia since {{year}}',
+  profile: 'Profile',
+  profileEmail: 'Sign-in codes go to {{email}}. Nobody else sees this address.',
+  units: 'Units',
+  metric: 'Metric',
+  imperial: 'Imperial',
+  sharing: 'Sharing',
+  app: 'App',
+  health: 'Health sync',
+  healthHint: 'Saved days count as workouts',
+  healthFailures: {
+    denied: 'Traccia may not write workouts. Allow it in your phone’s health app.',
+    unavailable: 'This phone has no health store. On Android, install Health Connect.',
+    saveFailed: 'The change was not saved. Check your connection.',
+  },
+  shareLocation: 'Share my location',
+  shareLocationHint: 'Only with friends who share theirs',
+  notifications: 'Notifications',
+  notificationsHint: 'Challenges, friend requests',
+  notifyChallenges: 'Challenges',
+  notifyChallengesHint: 'New challenges and their results',
+  notifyFriendRequests: 'Friend requests',
+  notifyFriendRequestsHint: 'When someone wants to add you',
+  notificationsDelay:
+    'While Traccia is closed, your phone decides when to check for messages, so they can arrive late.',
+  notificationsDenied: 'Notifications are turned off for Traccia on this phone.',
+  display: 'Language and appearance',
+  language: 'Language',
+  languages: { system: 'Automatic', en: 'English', it: 'Italiano' },
+  appearance: 'Appearance',
+  appearances: { system: 'Automatic', light: 'Light', dark: 'Dark' },
+  attribution: 'Data and credits',
+  attributionHint: 'Trail maps, bulletins, fonts',
+  credits: {
+    trails: {
+      title: 'Trail maps',
+      text: '© OpenStreetMap contributors, through OpenSkiData, under the Open Database Licence.',
+    },
+    bulletins: {
+      title: 'Avalanche bulletins',
+      text: 'From the official warning service that each bulletin names, in its own words.',
+    },
+    conditions: {
+      title: 'Weather, snow and cameras',
+      text: 'Supplied by the resorts and by Traccia’s operator.',
+    },
+    maps: { title: 'Base map', text: 'Google Maps.' },
+    fonts: {
+      title: 'Fonts',
+      text: 'Inter and Barlow Semi Condensed, under the SIL Open Font Licence.',
+    },
+  },
+  version: 'Traccia {{version}}',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutMessage: 'Your ski days stay in your account.',
+  signOutPending_one:
+    '{{count}} ski day has not been uploaded yet. It stays on this phone and uploads when you sign in again.',
+  signOutPending_other:
+    '{{count}} ski days have not been uploaded yet. They stay on this phone and upload when you sign in again.',
+  deleteAccount: 'Delete account',
+  deleteTitle: 'Delete your account?',
+  deleteMessage:
+    'This removes your ski days, photos, friends, challenges and pins, here and in the related apps. It cannot be undone.',
+  deleteConfirm: 'Delete everything',
+  accountDeleted: 'Your account was deleted.',
+};

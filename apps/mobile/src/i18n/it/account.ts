@@ -17,13 +17,16 @@ export const account: Translations['account'] = {
   sendCode: 'Invia il codice',
   codeTitle: 'Controlla la posta',
   codeSentToAddress: 'Abbiamo inviato un codice a {{email}}. È valido per 10 minuti.',
-  codeSentToUser: 'Abbiamo inviato un codice all’indirizzo email di {{username}}. È valido per 10 minuti.',
+  codeSentToUser:
+    'Abbiamo inviato un codice all’indirizzo email di {{username}}. È valido per 10 minuti.',
   code: 'Codice di sei cifre',
   confirm: 'Conferma',
   resendCode: 'Invia un nuovo codice',
   codeResent: 'Un nuovo codice è in arrivo.',
-  welcome: 'Accesso effettuato come {{username}}',
-  tokenRejected: 'L’accesso è scaduto. Le tue giornate sono al sicuro: accedi di nuovo per vederle.',
+  haveAccount: 'Ho un account',
+  benefits: 'Registra le tue giornate sugli sci, ritrovale su ogni telefono e sfida gli amici.',
+  tokenRejected:
+    'L’accesso è scaduto. Le tue giornate sono al sicuro: accedi di nuovo per vederle.',
   errors: {
     username: 'Usa da 3 a 20 lettere, cifre, punti, trattini o trattini bassi.',
     email: 'Inserisci un indirizzo email, ad esempio nome@example.com.',

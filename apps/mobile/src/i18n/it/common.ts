@@ -37,6 +37,12 @@ export const common: Translations['common'] = {
   previous: 'Precedente',
   next: 'Successiva',
   position: '{{number}} di {{total}}',
+  unsaved: {
+    title: 'Scartare le modifiche?',
+    message: 'I dati inseriti non sono stati salvati.',
+    discard: 'Scarta',
+    keepEditing: 'Continua a modificare',
+  },
   age: {
     now: 'adesso',
     minutes: '{{count}} min fa',
