@@ -5,12 +5,18 @@ import { ListenerSet } from './ListenerSet';
 export class FakeNotifications implements Notifications {
   /** The user's answer to the permission prompt. */
   isAllowed = true;
+  promptCount = 0;
   readonly shownNotifications: LocalNotification[] = [];
 
   private readonly tapListeners = new ListenerSet<string>();
   private backgroundHandler: (() => Promise<void>) | null = null;
 
+  async hasAccess(): Promise<boolean> {
+    return this.isAllowed;
+  }
+
   async requestAccess(): Promise<boolean> {
+    this.promptCount++;
     return this.isAllowed;
   }
 

@@ -2,6 +2,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from '../components/ui/ErrorBoundary';
 import { useUser } from '../hooks/useUser';
+import { AddFriendScreen } from '../screens/AddFriendScreen';
+import { ChallengeScreen } from '../screens/ChallengeScreen';
+import { FriendsMapScreen } from '../screens/FriendsMapScreen';
+import { NewChallengeScreen } from '../screens/NewChallengeScreen';
 import { PinHistoryScreen } from '../screens/PinHistoryScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
 import { RankingScreen } from '../screens/RankingScreen';
@@ -35,6 +39,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="RentalCounter" component={RentalCounterScreen} />
       <Stack.Screen name="RentalMap" component={RentalMapScreen} />
       <Stack.Screen name="RentalProfile" component={RentalProfileScreen} />
+      <Stack.Screen name="Challenge" component={ChallengeScreen} />
 
       {/* These close when the user changes, which returns to the prior screen after a 401. */}
       {user && (
@@ -42,6 +47,9 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="Profile" component={ProfileScreen} />
           <Stack.Screen name="Trends" component={TrendsScreen} />
           <Stack.Screen name="Share" component={ShareScreen} />
+          <Stack.Screen name="AddFriend" component={AddFriendScreen} />
+          <Stack.Screen name="FriendsMap" component={FriendsMapScreen} />
+          <Stack.Screen name="NewChallenge" component={NewChallengeScreen} />
           <Stack.Screen name="Ranking" component={RankingScreen} />
           <Stack.Screen name="PinHistory" component={PinHistoryScreen} />
         </Stack.Group>

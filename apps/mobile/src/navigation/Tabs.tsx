@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '../components/ui/ErrorBoundary';
+import { useSocialPolling } from '../hooks/social/useSocialPolling';
 import { FriendsScreen } from '../screens/FriendsScreen';
 import { JournalScreen } from '../screens/JournalScreen';
 import { ResortListScreen } from '../screens/ResortListScreen';
@@ -14,6 +15,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function Tabs(): ReactElement {
   const insets = useSafeAreaInsets();
+  useSocialPolling();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}

@@ -19,6 +19,7 @@ export const linkConfig: LinkingOptions<RootStackParamList>['config'] = {
     ResortDetail: 'resorts/:resortId/:tab?',
     DayDetail: 'days/:localDate',
     Trends: 'trends',
+    Challenge: 'challenges/:challengeId',
     Settings: 'settings',
   },
 };

@@ -38,6 +38,12 @@ export type RootStackParamList = {
   Trends: undefined;
   Share: Achievement;
 
+  AddFriend: undefined;
+  FriendsMap: { friendId?: string } | undefined;
+  Challenge: { challengeId: string };
+  /** `sessionId` selects the day that contains that saved session. */
+  NewChallenge: { friendId?: string; sessionId?: string } | undefined;
+
   Ranking: { seasonId: string; scope: RankingScope };
   PinHistory: { seasonId: string };
 };

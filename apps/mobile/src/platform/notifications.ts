@@ -11,6 +11,8 @@ export interface LocalNotification {
 export interface Notifications {
   /** Resolves whether the user allows notifications. */
   requestAccess(): Promise<boolean>;
+  /** Reads the permission without a prompt. */
+  hasAccess(): Promise<boolean>;
   show(notification: LocalNotification): Promise<void>;
   /** Also reports the tap that launched the app. */
   subscribeToTaps(listener: (url: string) => void): Unsubscribe;

@@ -4,10 +4,12 @@ import { startProfileSync } from './account/profileSync';
 import { createCoreServices, type CoreServices } from './createCoreServices';
 import { createJournalServices, type JournalServices } from './journal';
 import { Recorder } from './recording/Recorder';
+import { createSocialServices, type SocialServices } from './social/createSocialServices';
 import { WatchController } from './watch/WatchController';
 
 export interface AppServices extends CoreServices, JournalServices {
   recorder: Recorder;
+  social: SocialServices;
   watchController: WatchController;
   rentalStore: RentalStore;
   /** Resolves when the first screen can be shown. It never rejects. */
@@ -20,9 +22,15 @@ export function createAppServices(platform: PlatformServices): AppServices {
   const journalServices = createJournalServices(core);
   const recorder = new Recorder({ ...core, journal: journalServices.journal });
   core.account.addDeletionHandler((userId) => recorder.deleteUserData(userId));
+  const social = createSocialServices(core, journalServices, recorder);
   const rentalStore = createRentalStore(platform.keyValueStorage);
 
-  const ready = Promise.all([core.restored, rentalStore.hydrated, recorder.refresh()]).then(() => {
+  const ready = Promise.all([
+    core.restored,
+    rentalStore.hydrated,
+    social.store.hydrated,
+    recorder.refresh(),
+  ]).then(() => {
     startProfileSync(core);
     journalServices.journalSync.start();
   });
@@ -30,5 +38,5 @@ export function createAppServices(platform: PlatformServices): AppServices {
   const watchController = new WatchController({ ...core, recorder, ready });
   watchController.start();
 
-  return { ...core, ...journalServices, recorder, rentalStore, watchController, ready };
+  return { ...core, ...journalServices, recorder, social, rentalStore, watchController, ready };
 }

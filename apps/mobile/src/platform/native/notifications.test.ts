@@ -73,6 +73,15 @@ describe('requestAccess', () => {
   });
 });
 
+describe('hasAccess', () => {
+  it('reads an undetermined permission without a prompt', async () => {
+    library.getPermissionsAsync.mockResolvedValue(createPermission(false, true));
+
+    await expect(createNativeNotifications().hasAccess()).resolves.toBe(false);
+    expect(library.requestPermissionsAsync).not.toHaveBeenCalled();
+  });
+});
+
 describe('show', () => {
   it('schedules an immediate notification under its id', async () => {
     await createNativeNotifications().show({ id: 'a', title: 'T', body: 'B', url: 'traccia://x' });

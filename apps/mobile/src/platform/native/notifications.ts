@@ -74,6 +74,9 @@ export function createNativeNotifications(): Notifications {
       }
       return (await ExpoNotifications.requestPermissionsAsync()).granted;
     },
+    async hasAccess() {
+      return (await ExpoNotifications.getPermissionsAsync()).granted;
+    },
     async show({ id, title, body, url }) {
       await createChannel();
       await ExpoNotifications.scheduleNotificationAsync({

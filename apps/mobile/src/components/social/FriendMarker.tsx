@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { LocatedFriend } from '../../hooks/social/useFriendsMap';
+import { useServices } from '../../hooks/useServices';
+import { applyOpacity, lightTheme, mapColors, radii } from '../../theme';
+import { getAvatarTone, Text } from '../ui';
+
+const Z_INDEX = 50;
+
+interface FriendMarkerProps {
+  friend: LocatedFriend;
+  isSelected?: boolean;
+  onPress?(): void;
+}
+
+export function FriendMarker({
+  friend,
+  isSelected = false,
+  onPress,
+}: FriendMarkerProps): ReactElement {
+  const { Marker } = useServices().platform.map;
+  const { username, location } = friend;
+  // The map is light in both themes.
+  const color = lightTheme.tones[getAvatarTone(username)].foreground;
+  return (
+    <Marker
+      point={location.point}
+      contentKey={`${username} ${isSelected}`}
+      zIndex={isSelected ? Z_INDEX + 1 : Z_INDEX}
+      accessibilityLabel={username}
+      onPress={onPress}
+      testID={`friend-marker-${username}`}
+    >
+      <View style={[styles.halo, isSelected && { backgroundColor: applyOpacity(color, 0.3) }]}>
+        <View style={[styles.disc, { backgroundColor: color }]}>
+          <Text variant="bodyStrong" allowFontScaling={false} style={styles.initial}>
+            {username.charAt(0).toUpperCase()}
+          </Text>
+        </View>
+      </View>
+    </Marker>
+  );
+}
+
+const styles = StyleSheet.create({
+  halo: { padding: 8, borderRadius: radii.pill },
+  disc: {
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 3,
+    borderColor: mapColors.casing,
+  },
+  initial: { color: mapColors.casing },
+});

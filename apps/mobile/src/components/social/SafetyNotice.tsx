@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../ui';
+
+export function SafetyNotice(): ReactElement {
+  const { t } = useTranslation();
+  return <Notice icon="shield-checkmark-outline" message={t('social.challenges.safety')} />;
+}

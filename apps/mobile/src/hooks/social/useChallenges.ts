@@ -1,0 +1,54 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { challengeListSchema, challengeSchema, type Challenge } from '@traccia/domain/social';
+import type { z } from 'zod';
+import { CHALLENGES_QUERY_KEY } from '../../services/social/queryKeys';
+import { useCurrentTime } from '../useCurrentTime';
+import { useIsOnline } from '../useIsOnline';
+import type { ResourceState } from '../usePublicResource';
+import { useServices } from '../useServices';
+
+/** A cached challenge can pass its expiry. */
+function applyExpiry(challenge: Challenge, currentT: number): Challenge {
+  const isExpired = challenge.state === 'open' && Date.parse(challenge.expiresAt) <= currentT;
+  return isExpired ? { ...challenge, state: 'expired', endedAt: challenge.expiresAt } : challenge;
+}
+
+function useChallengeResource<Body, Value>(
+  userId: string,
+  path: string,
+  schema: z.ZodType<Body>,
+  select: (body: Body, currentT: number) => Value,
+): ResourceState<Value> {
+  const { api, platform } = useServices();
+  const isOnline = useIsOnline();
+  const currentT = useCurrentTime();
+  const { data, error, refetch } = useQuery({
+    queryKey: [CHALLENGES_QUERY_KEY, userId, path],
+    queryFn: async () => ({
+      body: await api.requestJson('GET', path, schema, { userId }),
+      receivedT: platform.clock.getTime(),
+    }),
+    enabled: useIsFocused(),
+  });
+  return {
+    copy: data && { value: select(data.body, currentT), receivedT: data.receivedT },
+    error,
+    isOutdated: data !== undefined && (!isOnline || error !== null),
+    refresh: () => refetch(),
+  };
+}
+
+export function useChallengeList(userId: string): ResourceState<Challenge[]> {
+  return useChallengeResource(
+    userId,
+    '/challenges',
+    challengeListSchema,
+    ({ challenges }, currentT) => challenges.map((challenge) => applyExpiry(challenge, currentT)),
+  );
+}
+
+export function useChallenge(userId: string, challengeId: string): ResourceState<Challenge> {
+  const path = `/challenges/${encodeURIComponent(challengeId)}`;
+  return useChallengeResource(userId, path, challengeSchema, applyExpiry);
+}
