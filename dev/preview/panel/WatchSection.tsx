@@ -117,7 +117,7 @@ function Figures({
     return (
       <>
         <FigureText figure={snapshot.distance} size={48} />
-        <FigureText figure={duration} size={28} />
+        <FigureText figure={duration} size={26} />
         {snapshot.notice}
       </>
     );
@@ -129,8 +129,8 @@ function Figures({
     <>
       <FigureText figure={snapshot.speed} size={60} />
       <div className="watch-figures">
-        <FigureText figure={snapshot.distance} size={28} />
-        <FigureText figure={duration} size={28} />
+        <FigureText figure={snapshot.distance} size={26} />
+        <FigureText figure={duration} size={26} />
       </div>
     </>
   );

@@ -51,6 +51,7 @@
   display: flex;
   flex: 1;
   flex-direction: column;
+  align-items: center;
   justify-content: center;
   gap: 4px;
 }
@@ -61,6 +62,7 @@
 
 .watch-figures {
   display: flex;
+  align-self: stretch;
   justify-content: space-between;
   padding: 0 4px;
 }
