@@ -1,0 +1,17 @@
+import { format, formatDistanceStrict } from 'date-fns';
+
+const MINUTE_MS = 60_000;
+
+export function formatAge(at: string, t: number): string {
+  if (t - Date.parse(at) < MINUTE_MS) return 'just now';
+  return formatDistanceStrict(at, t, { addSuffix: true });
+}
+
+/** In the browser's time zone. */
+export function formatDateTime(at: string): string {
+  return format(at, 'd MMM yyyy, HH:mm');
+}
+
+export function formatMeters(meters: number | null): string {
+  return meters === null ? '–' : `${Math.round(meters).toLocaleString('en-GB')} m`;
+}

@@ -1,0 +1,91 @@
+import { Box, Typography } from '@mui/material';
+import type { ContentState, ResortOverview } from '@traccia/domain/operators';
+import type { ReactElement } from 'react';
+import { DataTable, LinkBase, useListContext, useRecordContext } from 'react-admin';
+import { useServerTime } from '../api/useServerTime';
+import { Badge } from '../components/Badge';
+import { ListPage } from '../components/ListPage';
+import { SEARCH_FILTER } from '../components/parents';
+import { TitleCell } from '../components/TitleCell';
+import { formatAge } from '../format';
+
+/** `resource` is the page where an operator can fix the content. */
+const COLUMNS = [
+  { kind: 'liftStatus', label: 'Lift status', resource: 'lifts' },
+  { kind: 'weather', label: 'Weather', resource: 'feed-tokens' },
+  { kind: 'snow', label: 'Snow', resource: 'snow-reports' },
+  { kind: 'cameras', label: 'Cameras', resource: 'cameras' },
+  { kind: 'bulletin', label: 'Bulletin', resource: 'bulletins' },
+  { kind: 'rentals', label: 'Rentals', resource: 'rental-shops' },
+] as const;
+type Column = (typeof COLUMNS)[number];
+
+function StateBadge({ kind, state }: { kind: Column['kind']; state: ContentState }): ReactElement {
+  if (state.status === 'missing') return <Badge tone="error" label="Missing" />;
+  if (state.status === 'current') {
+    return <Badge tone="success" label={kind === 'bulletin' ? 'Valid' : 'Current'} />;
+  }
+  if (state.at === null) return <Badge tone="warning" label="Incomplete" />;
+  return <Badge tone="warning" label={kind === 'bulletin' ? 'Expired' : 'Stale'} />;
+}
+
+function StateCell({ column: { kind, resource } }: { column: Column }): ReactElement {
+  const resort = useRecordContext<ResortOverview>()!;
+  const t = useServerTime();
+  const state = resort[kind];
+  const filter = JSON.stringify(kind === 'weather' ? {} : { resortId: resort.id });
+  const isAgeShown = state.at !== null && (kind !== 'bulletin' || state.status === 'stale');
+  return (
+    <Box
+      component={LinkBase}
+      to={`/${resource}?${new URLSearchParams({ filter })}`}
+      sx={{ display: 'block', textDecoration: 'none', whiteSpace: 'nowrap' }}
+    >
+      <StateBadge kind={kind} state={state} />
+      <Typography component="div" variant="caption" color="text.secondary" mt={0.5} minHeight={22}>
+        {isAgeShown && formatAge(state.at!, t)}
+      </Typography>
+    </Box>
+  );
+}
+
+function Summary(): ReactElement {
+  const { data = [] } = useListContext<ResortOverview>();
+  const affectedCount = data.filter((resort) =>
+    COLUMNS.some(({ kind }) => resort[kind].status !== 'current'),
+  ).length;
+  return (
+    <Typography variant="h2" px={2} pt={2.5} pb={0.5}>
+      {affectedCount === 0
+        ? 'Everything below is up to date'
+        : `Needs attention: ${affectedCount} of ${data.length}`}
+    </Typography>
+  );
+}
+
+export function OverviewPage(): ReactElement {
+  return (
+    <ListPage
+      resource="overview"
+      title="Overview"
+      description="What skiers see at each resort now. Select a status to fix it."
+      emptyMessage="There is no resort yet. Add one under Resorts, or import an OpenSkiData export on the server."
+      sort={{ field: 'name', order: 'ASC' }}
+      filters={[SEARCH_FILTER]}
+    >
+      <Summary />
+      <DataTable bulkActionButtons={false} rowClick={false} hover={false}>
+        <DataTable.Col<ResortOverview>
+          source="name"
+          label="Resort"
+          render={({ name, valley }) => <TitleCell title={name} detail={valley} />}
+        />
+        {COLUMNS.map((column) => (
+          <DataTable.Col key={column.kind} label={column.label}>
+            <StateCell column={column} />
+          </DataTable.Col>
+        ))}
+      </DataTable>
+    </ListPage>
+  );
+}

@@ -1,0 +1,15 @@
+import type { Difficulty, LiftType } from '@traccia/domain/trailMaps';
+
+export const LIFT_TYPE_LABELS: Record<LiftType, string> = {
+  chair: 'Chairlift',
+  gondola: 'Gondola',
+  cable: 'Cable car',
+  drag: 'Surface lift',
+};
+
+export const DIFFICULTY_LABELS: Record<Difficulty, string> = {
+  green: 'Green',
+  blue: 'Blue',
+  red: 'Red',
+  black: 'Black',
+};
