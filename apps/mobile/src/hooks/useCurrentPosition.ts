@@ -5,6 +5,7 @@ import { useServices } from './useServices';
 
 interface CurrentPosition {
   position: TrackPoint | null;
+  hasAccess: boolean;
   /** Shows the system prompt if it can, and resolves whether positions are available. */
   requestAccess(): Promise<boolean>;
 }
@@ -15,13 +16,17 @@ function isUsable({ permission, areServicesEnabled }: LocationAccess): boolean {
 
 /** Follows the phone's position while `isEnabled`, if the user has allowed location. */
 export function useCurrentPosition(isEnabled: boolean): CurrentPosition {
-  const { location } = useServices().platform;
+  const { location, lifecycle } = useServices().platform;
   const [hasAccess, setHasAccess] = useState(false);
   const [position, setPosition] = useState<TrackPoint | null>(null);
 
   useEffect(() => {
-    if (isEnabled) void location.getAccess().then((access) => setHasAccess(isUsable(access)));
-  }, [isEnabled, location]);
+    if (!isEnabled) return undefined;
+    const updateAccess = (): void => void location.getAccess().then(isUsable).then(setHasAccess);
+    updateAccess();
+    // The user can change access in the system's settings and come back.
+    return lifecycle.subscribe(updateAccess);
+  }, [isEnabled, location, lifecycle]);
 
   useEffect(
     () => (isEnabled && hasAccess ? location.watchPosition(setPosition) : undefined),
@@ -30,6 +35,7 @@ export function useCurrentPosition(isEnabled: boolean): CurrentPosition {
 
   return {
     position,
+    hasAccess,
     requestAccess: async () => {
       const isGranted = isUsable(await location.requestWhileUsingAccess());
       setHasAccess(isGranted);

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from '../components/ui/ErrorBoundary';
 import { useUser } from '../hooks/useUser';
+import { CameraScreen } from '../screens/CameraScreen';
 import { AddFriendScreen } from '../screens/AddFriendScreen';
 import { ChallengeScreen } from '../screens/ChallengeScreen';
 import { FriendsMapScreen } from '../screens/FriendsMapScreen';
@@ -15,9 +16,11 @@ import { RentalMapScreen } from '../screens/RentalMapScreen';
 import { RentalProfileScreen } from '../screens/RentalProfileScreen';
 import { ResortDetailScreen } from '../screens/ResortDetailScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { SessionSummaryScreen } from '../screens/SessionSummaryScreen';
 import { ShareScreen } from '../screens/ShareScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { TrendsScreen } from '../screens/TrendsScreen';
+import { TrimSessionScreen } from '../screens/TrimSessionScreen';
 import type { RootStackParamList } from './routes';
 import { Tabs } from './Tabs';
 
@@ -44,6 +47,13 @@ export function RootStack(): ReactElement {
       {/* These close when the user changes, which returns to the prior screen after a 401. */}
       {user && (
         <Stack.Group navigationKey={user.id}>
+          <Stack.Screen name="Camera" component={CameraScreen} />
+          <Stack.Screen name="SessionSummary" component={SessionSummaryScreen} />
+          <Stack.Screen
+            name="TrimSession"
+            component={TrimSessionScreen}
+            options={{ gestureEnabled: false }}
+          />
           <Stack.Screen name="Profile" component={ProfileScreen} />
           <Stack.Screen name="Trends" component={TrendsScreen} />
           <Stack.Screen name="Share" component={ShareScreen} />

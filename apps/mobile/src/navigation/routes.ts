@@ -34,6 +34,10 @@ export type RootStackParamList = {
   RentalCounter: { resort: RentalResort; profileId: string };
   RentalMap: { resort: RentalResort; filters: ShopFilters };
 
+  Camera: undefined;
+  SessionSummary: undefined;
+  TrimSession: undefined;
+
   DayDetail: { localDate: string };
   Trends: undefined;
   Share: Achievement;

@@ -8,7 +8,12 @@ import { Row, Stat } from '../ui';
 
 const NARROW_WINDOW_WIDTH = 360;
 
-export function StatsGrid({ stats }: { stats: SessionStats }): ReactElement {
+interface StatsGridProps {
+  stats: SessionStats;
+  testIDPrefix?: string;
+}
+
+export function StatsGrid({ stats, testIDPrefix = 'stat' }: StatsGridProps): ReactElement {
   const { t } = useTranslation();
   const { formatHeight, formatNumber, formatSpeed, formatDistance } = useFormatters();
   const largeSize = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 38 : 48;
@@ -20,21 +25,21 @@ export function StatsGrid({ stats }: { stats: SessionStats }): ReactElement {
           {...formatHeight(stats.verticalM)}
           size={largeSize}
           style={styles.first}
-          testID="stat-vertical"
+          testID={`${testIDPrefix}-vertical`}
         />
         <Stat
           label={t('session.stats.runs')}
           value={formatNumber(stats.runCount)}
           size={largeSize}
           style={styles.second}
-          testID="stat-runs"
+          testID={`${testIDPrefix}-runs`}
         />
         <Stat
           label={t('session.stats.maxSpeed')}
           {...formatSpeed(stats.maxSpeedKmh)}
           size={largeSize}
           style={styles.third}
-          testID="stat-max-speed"
+          testID={`${testIDPrefix}-max-speed`}
         />
       </Row>
       <Row align="flex-start">
@@ -42,19 +47,19 @@ export function StatsGrid({ stats }: { stats: SessionStats }): ReactElement {
           label={t('session.stats.distance')}
           {...formatDistance(stats.distanceM)}
           style={styles.first}
-          testID="stat-distance"
+          testID={`${testIDPrefix}-distance`}
         />
         <Stat
           label={t('session.stats.lifts')}
           value={formatNumber(stats.liftCount)}
           style={styles.second}
-          testID="stat-lifts"
+          testID={`${testIDPrefix}-lifts`}
         />
         <Stat
           label={t('session.stats.average')}
           {...formatSpeed(stats.avgSpeedKmh, 1)}
           style={styles.third}
-          testID="stat-average-speed"
+          testID={`${testIDPrefix}-average-speed`}
         />
       </Row>
     </View>

@@ -1,11 +1,12 @@
 import type { LiftRide, Run, Segment } from '@traccia/domain/tracking';
-import type { LiftType } from '@traccia/domain/trailMaps';
+
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createStylesHook } from '../../hooks/useTheme';
 import { fontFamilies, spacing } from '../../theme';
+import { LIFT_ICONS } from '../map/liftIcons';
 import {
   Card,
   DifficultyDot,
@@ -21,13 +22,6 @@ import { getDurationS } from './sessionRoutes';
 
 /** Shorter stops are queues, which would only clutter the list. */
 const MIN_BREAK_DURATION_S = 15 * 60;
-
-const LIFT_ICONS: Record<LiftType, IconName> = {
-  chair: 'material:seat-outline',
-  gondola: 'material:gondola',
-  cable: 'material:gondola',
-  drag: 'material:slope-uphill',
-};
 
 interface MinorRowProps {
   icon: IconName;

@@ -96,6 +96,8 @@ export const session = {
     save: 'Save day',
     saved: 'Saved to your journal',
     saveFailed: 'Your day could not be saved, but it is still here. Free some space and try again.',
+    pins_one: '+{{count}} pin',
+    pins_other: '+{{count}} pins',
     share: 'Share',
     challenge: 'Challenge',
     challengeLabel: 'Challenge a friend',

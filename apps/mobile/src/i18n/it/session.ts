@@ -102,6 +102,8 @@ export const session: Translations['session'] = {
     save: 'Salva',
     saved: 'Salvata nel diario',
     saveFailed: 'La giornata non è stata salvata, ma è ancora qui. Libera spazio e riprova.',
+    pins_one: '+{{count}} pin',
+    pins_other: '+{{count}} pin',
     share: 'Condividi',
     challenge: 'Sfida',
     challengeLabel: 'Sfida un amico',

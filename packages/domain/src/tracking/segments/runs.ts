@@ -1,7 +1,7 @@
 import type { Waypoint } from '../points/waypoints';
 import { getGainM, isStop, sumStepsM, trimLevelEnds, type IndexRange, type Span } from './spans';
 
-const MIN_RUN_DROP_M = 30;
+export const MIN_RUN_DROP_M = 30;
 /** Ground within this height of the top or the bottom of a descent is level. */
 const LEVEL_TOLERANCE_M = 3;
 /** Spending this long within this height of the top or the bottom is a rest outside the run. */

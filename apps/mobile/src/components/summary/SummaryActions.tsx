@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { SummaryControls } from '../../hooks/session/useSessionSummary';
+import { spacing } from '../../theme';
+import { BottomBar, Button, Notice } from '../ui';
+
+interface SummaryActionsProps {
+  controls: SummaryControls;
+  onDiscard(): void;
+}
+
+export function SummaryActions({ controls, onDiscard }: SummaryActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const { pendingAction } = controls;
+  if (!controls.canSave) {
+    return (
+      <BottomBar>
+        <Button
+          variant="danger"
+          label={t('session.summary.discard')}
+          onPress={onDiscard}
+          style={styles.fill}
+        />
+      </BottomBar>
+    );
+  }
+  return (
+    <>
+      {controls.hasSaveFailed && (
+        <View style={styles.failure}>
+          <Notice tone="error" message={t('session.summary.saveFailed')} />
+        </View>
+      )}
+      <BottomBar>
+        <Button
+          variant="secondary"
+          size="stacked"
+          icon="share-outline"
+          label={t('session.summary.share')}
+          isDisabled={pendingAction !== null}
+          onPress={controls.share}
+        />
+        {controls.canChallenge && (
+          <Button
+            variant="secondary"
+            size="stacked"
+            icon="flash-outline"
+            label={t('session.summary.challenge')}
+            accessibilityLabel={t('session.summary.challengeLabel')}
+            isLoading={pendingAction === 'challenge'}
+            isDisabled={pendingAction === 'save'}
+            onPress={controls.challenge}
+          />
+        )}
+        <Button
+          label={t('session.summary.save')}
+          isLoading={pendingAction === 'save'}
+          isDisabled={pendingAction === 'challenge'}
+          onPress={controls.save}
+          style={styles.fill}
+        />
+      </BottomBar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  failure: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});
