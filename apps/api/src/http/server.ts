@@ -41,6 +41,21 @@ export interface ServerOptions extends Pick<FastifyServerOptions, 'logger' | 'tr
   maxRequestsPerMinute?: number;
 }
 
+/**
+ * Closing the server ends only the connections that are idle at that moment. Without this, a
+ * connection with a request in progress would stay alive afterwards and block the shutdown.
+ */
+function disableKeepAliveOnClose(app: ApiInstance): void {
+  let isClosing = false;
+  app.addHook('preClose', async () => {
+    isClosing = true;
+  });
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    if (isClosing) reply.header('connection', 'close');
+    done();
+  });
+}
+
 /** Creates a Fastify instance with the behaviour that all routes share. */
 export async function createServer(options: ServerOptions): Promise<ApiInstance> {
   const { logger, trustProxy, corsOrigins = [], maxRequestsPerMinute } = options;
@@ -53,6 +68,7 @@ export async function createServer(options: ServerOptions): Promise<ApiInstance>
     frameworkErrors: handleError,
   }).withTypeProvider<ZodTypeProvider>();
 
+  disableKeepAliveOnClose(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);

@@ -23,6 +23,7 @@ function TrophyContent({ state }: { state: TrophyScreenState }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user, calendar, season, status, nextSeason, standing, outdatedSinceT, refresh } = state;
+  const isFinished = status === 'finished';
   const isRacing = user?.trophyJoined && season !== null && status !== 'upcoming';
 
   if (!calendar.copy || (isRacing && !standing)) {
@@ -47,9 +48,9 @@ function TrophyContent({ state }: { state: TrophyScreenState }): ReactElement {
   return (
     <>
       {outdatedSinceT !== null && <OfflineNotice updatedT={outdatedSinceT} onRetry={refresh} />}
-      {status === 'finished' && <NextSeasonNotice season={nextSeason} />}
+      {isFinished && <NextSeasonNotice season={nextSeason} />}
       {isRacing && standing ? (
-        <StandingCard season={season} standing={standing} />
+        <StandingCard season={season} standing={standing} isFinished={isFinished} />
       ) : (
         <InvitationCard season={season} />
       )}
@@ -57,7 +58,7 @@ function TrophyContent({ state }: { state: TrophyScreenState }): ReactElement {
         <RankingPreview
           seasonId={season.id}
           initialScope={standing.resortName ? 'resort' : 'world'}
-          isFinished={status === 'finished'}
+          isFinished={isFinished}
         />
       )}
       <PrizeList prizes={season.prizes} standing={standing} />

@@ -39,7 +39,7 @@ function RankingCard({ page, isFinished, onShowAll }: RankingCardProps): ReactEl
       {viewer && rival && !isFinished && (
         <Text variant="secondary" align="center" style={styles.gap}>
           {t('trophy.ranking.toPass', {
-            pins: t('trophy.pinCount', { count: rival.pins - viewer.pins + 1 }),
+            count: rival.pins - viewer.pins + 1,
             username: rival.username,
           })}
         </Text>

@@ -41,7 +41,9 @@ export function RankingRow({ entry, lastRank }: RankingRowProps): ReactElement {
       <View style={{ minWidth: Math.max(2, formatNumber(lastRank).length) * DIGIT_WIDTH }}>
         <Figure value={formatNumber(rank)} size={20} color={rankColor} />
       </View>
-      <Avatar username={username} size={32} />
+      <View style={[styles.avatar, isViewer && styles.viewerAvatar]}>
+        <Avatar username={username} size={32} />
+      </View>
       <View style={styles.identity}>
         <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
           {name}
@@ -64,6 +66,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: radii.control,
   },
   viewerRow: { backgroundColor: colors.primaryContainer },
+  avatar: { margin: -1.5, borderWidth: 1.5, borderColor: colors.surface, borderRadius: radii.pill },
+  viewerAvatar: { borderColor: colors.primary },
   identity: { flex: 1, flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
   name: { flexShrink: 1 },
 }));

@@ -13,9 +13,10 @@ import { SeasonCard } from './SeasonCard';
 interface StandingCardProps {
   season: TrophySeason;
   standing: Standing;
+  isFinished: boolean;
 }
 
-export function StandingCard({ season, standing }: StandingCardProps): ReactElement {
+export function StandingCard({ season, standing, isFinished }: StandingCardProps): ReactElement {
   const { t } = useTranslation();
   const { tones } = useTheme();
   const { formatNumber } = useFormatters();
@@ -36,7 +37,9 @@ export function StandingCard({ season, standing }: StandingCardProps): ReactElem
       }
     >
       {pins === 0 ? (
-        <Text variant="secondary">{t('trophy.noPinsYet')}</Text>
+        <Text variant="secondary">
+          {t(isFinished ? 'trophy.noPinsEarned' : 'trophy.noPinsYet')}
+        </Text>
       ) : (
         <>
           <StatRow>

@@ -3,6 +3,7 @@ export const trophy = {
   pinUnit_other: 'pins',
   pinCount_one: '{{count}} pin',
   pinCount_other: '{{count}} pins',
+  noPinsEarned: 'You earned no pins in this season.',
   noPinsYet: 'No pins in this season yet. One saved day puts you in the rankings.',
   season: {
     daysLeft_one: 'last day',
@@ -16,7 +17,7 @@ export const trophy = {
     noneAction: 'Track a ski day',
   },
   invitation: {
-    title: 'The race with no start line',
+    title: 'The race with no\u00A0start\u00A0line',
     message:
       'Ski anywhere, collect pins and climb the rankings of your resort, your country and the world.',
     join: 'Join the Trophy',
@@ -40,7 +41,8 @@ export const trophy = {
     showAll: 'Full ranking',
     you: 'You',
     row: 'Place {{rank}}, {{name}}, {{country}}, {{pins}}',
-    toPass: '{{pins}} more to pass {{username}}',
+    toPass_one: '{{count}} more pin to pass {{username}}',
+    toPass_other: '{{count}} more pins to pass {{username}}',
     empty: {
       resort: {
         title: 'No home resort yet',

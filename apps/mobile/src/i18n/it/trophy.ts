@@ -5,6 +5,7 @@ export const trophy: Translations['trophy'] = {
   pinUnit_other: 'spille',
   pinCount_one: '{{count}} spilla',
   pinCount_other: '{{count}} spille',
+  noPinsEarned: 'Non hai ottenuto spille in questa stagione.',
   noPinsYet:
     'Nessuna spilla in questa stagione. Basta una giornata salvata per entrare in classifica.',
   season: {
@@ -44,7 +45,8 @@ export const trophy: Translations['trophy'] = {
     showAll: 'Classifica completa',
     you: 'Tu',
     row: 'Posto {{rank}}, {{name}}, {{country}}, {{pins}}',
-    toPass: 'Ancora {{pins}} per superare {{username}}',
+    toPass_one: 'Ancora {{count}} spilla per superare {{username}}',
+    toPass_other: 'Ancora {{count}} spille per superare {{username}}',
     empty: {
       resort: {
         title: 'Non hai ancora una località',
