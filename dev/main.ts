@@ -2,7 +2,9 @@ import closeWithGrace from 'close-with-grace';
 import { startDevApi } from './api/startDevApi';
 import { assertPortAvailable, LOOPBACK_HOST, parseDevSettings } from './devSettings';
 import { loadEnvironmentFile } from './environment';
+import { OPERATOR_USERNAME } from './seed/seedOperator';
 import { TEST_LOGINS } from './seed/testLogins';
+import { startAdminServer } from './startAdminServer';
 import { startPreviewServer } from './startPreviewServer';
 
 async function startDevelopment(): Promise<void> {
@@ -10,6 +12,7 @@ async function startDevelopment(): Promise<void> {
   const settings = parseDevSettings(process.env);
   await assertPortAvailable(settings.DEV_HOST, settings.DEV_API_PORT, 'DEV_API_PORT');
   await assertPortAvailable('localhost', settings.DEV_PREVIEW_PORT, 'DEV_PREVIEW_PORT');
+  await assertPortAvailable(LOOPBACK_HOST, settings.DEV_ADMIN_PORT, 'DEV_ADMIN_PORT');
 
   const api = await startDevApi({
     databaseUrl: settings.DATABASE_URL,
@@ -18,10 +21,11 @@ async function startDevelopment(): Promise<void> {
     resortDirectory: settings.DEV_RESORT_DIRECTORY,
     onMail: ({ to, subject, code }) => console.log(`Mail to ${to}: ${code ?? subject}`),
   });
+  const admin = await startAdminServer(settings.DEV_ADMIN_PORT, api.url);
   const preview = startPreviewServer(settings.DEV_PREVIEW_PORT, api.url);
   closeWithGrace({ logger: false }, async ({ err: error }) => {
     if (error) console.error(error);
-    await Promise.all([preview.close(), api.close()]);
+    await Promise.all([preview.close(), admin.close(), api.close()]);
   });
 
   console.log('Bundling the app. The first run takes about a minute.');
@@ -30,6 +34,7 @@ async function startDevelopment(): Promise<void> {
 Traccia is running. Stop it with Ctrl+C.
 
   App preview   ${preview.url}
+  Admin tool    ${admin.url} (sign in as ${OPERATOR_USERNAME}; the code is printed here)
   API           ${api.url}
   Test logins   ${TEST_LOGINS.map(({ username }) => username).join(', ')}
 `);

@@ -20,6 +20,8 @@ export interface DevApiOptions {
   port: number;
   /** An OpenSkiData directory to seed in place of the drawn resorts. */
   resortDirectory?: string;
+  /** A build of the admin tool, to serve at `/admin` as production does. */
+  adminDirectory?: string;
   onMail?: (mail: CaughtMail) => void;
 }
 
@@ -33,7 +35,14 @@ export interface DevApi {
 
 /** Starts the production app with stand-ins, on a database that it creates, migrates and seeds. */
 export async function startDevApi(options: DevApiOptions): Promise<DevApi> {
-  const { databaseUrl, host = '127.0.0.1', port, resortDirectory, onMail } = options;
+  const {
+    databaseUrl,
+    host = '127.0.0.1',
+    port,
+    resortDirectory,
+    adminDirectory,
+    onMail,
+  } = options;
   await createDatabaseIfMissing(databaseUrl);
   const db = createDatabase(databaseUrl, { allowExitOnIdle: true });
   await migrateDatabase(db);
@@ -47,7 +56,11 @@ export async function startDevApi(options: DevApiOptions): Promise<DevApi> {
     mediaStorage: new InMemoryMediaStorage(),
     pushSender: new FakePushSender(createDatabasePushSender(db, clock)),
   };
-  const app = await buildApp(dependencies, { logger: { level: 'warn' }, corsOrigins: true });
+  const app = await buildApp(dependencies, {
+    logger: { level: 'warn' },
+    corsOrigins: true,
+    adminDirectory,
+  });
   registerDevRoutes(app, dependencies, mailCatcher.inbox);
   registerSampleFeed(app, dependencies);
 

@@ -4,6 +4,7 @@ import { createTemporaryDatabase, type TemporaryDatabase } from '../../dev/api/d
 import { loadDevClock } from '../../dev/api/devClock';
 import { startDevApi } from '../../dev/api/startDevApi';
 import { createDatabase } from '@traccia/api/src/db/database';
+import { buildAdminTool } from './buildAdminTool';
 import { exportPreview } from './exportPreview';
 
 const DAY_MS = 86_400_000;
@@ -35,10 +36,15 @@ export default async function setUpTestRun(): Promise<() => Promise<void>> {
   }
 
   try {
-    const [root] = await Promise.all([exportPreview(), seedTemplateDatabase(template)]);
+    const [root, adminDirectory] = await Promise.all([
+      exportPreview(),
+      buildAdminTool(),
+      seedTemplateDatabase(template),
+    ]);
     await server.register(fastifyStatic, { root, dotfiles: 'allow' });
     server.setNotFoundHandler((_request, reply) => reply.sendFile('index.html'));
     process.env.E2E_PREVIEW_URL = await server.listen({ host: '127.0.0.1', port: 0 });
+    process.env.E2E_ADMIN_DIRECTORY = adminDirectory;
     process.env.E2E_TEMPLATE_DATABASE_URL = template.url;
     return tearDown;
   } catch (error) {

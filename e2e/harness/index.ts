@@ -1,6 +1,7 @@
 import { type BrowserContextOptions, test as baseTest, expect } from '@playwright/test';
 import { createTemporaryDatabase } from '../../dev/api/databases';
 import { type DevApi, startDevApi } from '../../dev/api/startDevApi';
+import { AdminTool } from './AdminTool';
 import { Phone } from './Phone';
 
 interface Fixtures {
@@ -10,6 +11,8 @@ interface Fixtures {
   phone: Phone;
   /** Another phone on the same API. `options` override the theme, locale or viewport. */
   createPhone(options?: BrowserContextOptions): Promise<Phone>;
+  /** A desktop window on the same API, not yet signed in. */
+  admin: AdminTool;
 }
 
 export const test = baseTest.extend<Fixtures>({
@@ -18,7 +21,13 @@ export const test = baseTest.extend<Fixtures>({
     const database = await createTemporaryDatabase(process.env.E2E_TEMPLATE_DATABASE_URL);
     try {
       const resortDirectory = process.env.E2E_RESORT_DIRECTORY;
-      const api = await startDevApi({ databaseUrl: database.url, port: 0, resortDirectory });
+      const adminDirectory = process.env.E2E_ADMIN_DIRECTORY;
+      const api = await startDevApi({
+        databaseUrl: database.url,
+        port: 0,
+        resortDirectory,
+        adminDirectory,
+      });
       await provide(api);
       await api.close();
     } finally {
@@ -45,6 +54,19 @@ export const test = baseTest.extend<Fixtures>({
 
   phone: async ({ createPhone }, provide) => {
     await provide(await createPhone());
+  },
+
+  admin: async ({ api, browser }, provide) => {
+    const context = await browser.newContext({ viewport: { width: 1280, height: 800 } });
+    const page = await context.newPage();
+    const problems: string[] = [];
+    page.on('pageerror', (error) => problems.push(error.message));
+    page.on('request', (request) => {
+      if (!request.url().startsWith(api.url)) problems.push(request.url());
+    });
+    await provide(new AdminTool(page, api));
+    await context.close();
+    expect(problems, 'uncaught errors and requests to other hosts').toEqual([]);
   },
 });
 
