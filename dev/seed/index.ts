@@ -1,5 +1,7 @@
 import type { SeedContext } from './SeedContext';
+import { seedChallenges } from './seedChallenges';
 import { seedConditions } from './seedConditions';
+import { seedFriends } from './seedFriends';
 import { seedJournal } from './seedJournal';
 import { seedOperator } from './seedOperator';
 import { seedRentals } from './seedRentals';
@@ -16,4 +18,6 @@ export async function seedDatabase(context: SeedContext): Promise<void> {
   await seedRentals(context);
   await seedTrophy(context);
   await seedJournal(context);
+  await seedFriends(context);
+  await seedChallenges(context);
 }

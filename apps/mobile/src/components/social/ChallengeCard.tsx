@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Challenge } from '@traccia/domain/social';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useChallengeFormatters } from '../../hooks/social/useChallengeFormatters';
 import { useChallengeHint } from '../../hooks/social/useChallengeHint';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -9,13 +10,19 @@ import { ChallengeBadge } from './ChallengeBadge';
 import { ChallengeValues } from './ChallengeValues';
 
 export function ChallengeCard({ challenge }: { challenge: Challenge }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
   const { formatSubject } = useChallengeFormatters();
   const hint = useChallengeHint(challenge);
   const { id, opponent, resortName, endedAt } = challenge;
   const footer = endedAt
-    ? [resortName, formatDate(Date.parse(endedAt), 'dayMonth')].filter(Boolean).join(' · ')
+    ? [
+        resortName,
+        t('social.challenges.endedOn', { date: formatDate(Date.parse(endedAt), 'dayMonth') }),
+      ]
+        .filter(Boolean)
+        .join(' · ')
     : hint;
   return (
     <Card

@@ -5,7 +5,7 @@ import { useMemo } from 'react';
 import { getTrailMapResource } from '../../services/resorts/resources';
 import { usePublicResource } from '../usePublicResource';
 
-const MAP_MARGIN_M = 700;
+const MAP_MARGIN_M = 1100;
 
 export interface LocatedFriend extends Friend {
   location: FriendLocation & { point: GeoPoint };

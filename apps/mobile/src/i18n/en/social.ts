@@ -71,6 +71,7 @@ export const social = {
     queued: 'Waiting',
     rejected: 'Not sent',
     queuedHint: 'It will be sent as soon as you are online and your day has uploaded.',
+    endedOn: 'Ended {{date}}',
     discard: 'Discard',
     waitingFor: '{{username}} has until {{date}} to beat it.',
     beatValue: 'Beat {{value}} to win.',
@@ -134,7 +135,7 @@ export const social = {
     request_declined: 'Your last request was declined. You can ask again 30 days after that.',
     request_not_found: 'This request was cancelled.',
     friend_not_found: 'You are no longer friends.',
-    challenge_already_open: 'You two already have this challenge open. Choose another result.',
+    challenge_already_open: 'You two already have this challenge open. Wait until it ends.',
     challenge_limit_reached:
       'You two have started three challenges in 24 hours. Try again tomorrow.',
     session_not_found: 'The ski day with this result has been deleted.',
