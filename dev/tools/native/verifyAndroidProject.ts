@@ -27,7 +27,7 @@ async function getMergedPermissions(projectDirectory: string): Promise<string[]>
   const manifests = await Promise.all(
     [path.join(projectDirectory, 'android/app'), ...getAndroidLibraryDirectories(projectDirectory)]
       .map((directory) => path.join(directory, 'src/main/AndroidManifest.xml'))
-      .filter((file) => existsSync(file))
+      .filter((file) => existsSync(file) && readText(file).includes('<uses-permission'))
       .map((file) => AndroidConfig.Manifest.readAndroidManifestAsync(file)),
   );
   const entries = manifests.flatMap(({ manifest }) => manifest['uses-permission'] ?? []);
