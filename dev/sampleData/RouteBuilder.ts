@@ -8,7 +8,10 @@ import {
 import { roundTrackPoint, type TrackPoint } from '@traccia/domain/tracking';
 import { createRandom } from './random';
 
-export interface Movement {
+/** A remainder this short is rounding error, and takes no second of its own. */
+const ARRIVAL_TOLERANCE_M = 0.3;
+
+interface Movement {
   gainM?: number;
   /** A constant speed, or the speed at each distance along the line. */
   speedMs: number | ((alongM: number) => number);
@@ -37,13 +40,13 @@ export class RouteBuilder {
     const start = this.lastPoint;
     const path = [start, ...line];
     const lengthM = calculateLineLengthM(path);
-    for (let alongM = 0; alongM < lengthM;) {
+    let alongM = 0;
+    while (lengthM - alongM > ARRIVAL_TOLERANCE_M) {
       const plannedStepM = typeof speedMs === 'number' ? speedMs : speedMs(alongM);
       const stepM = Math.min(plannedStepM, lengthM - alongM);
-      alongM += plannedStepM;
+      alongM = lengthM - alongM - stepM > ARRIVAL_TOLERANCE_M ? alongM + stepM : lengthM;
       const { lat, lon } = getPointAlongLine(path, alongM);
-      const altM = start.altM! + gainM * Math.min(1, alongM / lengthM);
-      this.addPoint({ lat, lon, altM, speedMs: stepM });
+      this.addPoint({ lat, lon, altM: start.altM! + gainM * (alongM / lengthM), speedMs: stepM });
     }
     return this;
   }

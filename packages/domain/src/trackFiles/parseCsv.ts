@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { roundTrackPoint, type TrackPoint } from '../tracking';
-import { TrackFileError, type TrackFile } from './trackFile';
-import { parseDegrees, parseOptionalNumber, parseTime } from './values';
+import { createTrackFile, TrackFileError, type TrackFile } from './trackFile';
+import { parseOptionalNumber, parseTime } from './values';
 
 const COLUMNS = ['t', 'lat', 'lon', 'altM', 'accuracyM', 'speedMs'] as const;
 const REQUIRED_COLUMNS = ['t', 'lat', 'lon'] as const;
@@ -39,7 +39,9 @@ function findDelimiter(text: string): string {
 
 /** Reads CSV with the columns `t,lat,lon` and, optionally, `altM,accuracyM,speedMs`. */
 export function parseCsv(text: string): TrackFile {
-  const rows = Papa.parse<string[]>(text, { delimiter: findDelimiter(text) }).data;
+  // Papa Parse assumes one kind of line end per file.
+  const content = text.replace(/\r\n?/g, '\n');
+  const rows = Papa.parse<string[]>(content, { delimiter: findDelimiter(content) }).data;
   const headerIndex = rows.findIndex(isHeader);
   const header = rows[headerIndex]!;
   const columnIndexes = COLUMNS.map((column) => findColumnIndex(header, column));
@@ -58,8 +60,8 @@ export function parseCsv(text: string): TrackFile {
     points.push(
       roundTrackPoint({
         t: parseTime(t, `${line}: t`),
-        lat: parseDegrees(lat, 90, `${line}: lat`),
-        lon: parseDegrees(lon, 180, `${line}: lon`),
+        lat: parseOptionalNumber(lat, `${line}: lat`) ?? NaN,
+        lon: parseOptionalNumber(lon, `${line}: lon`) ?? NaN,
         altM: parseOptionalNumber(altM, `${line}: altM`),
         accuracyM: parseOptionalNumber(accuracyM, `${line}: accuracyM`),
         speedMs: parseOptionalNumber(speedMs, `${line}: speedMs`),
@@ -67,5 +69,5 @@ export function parseCsv(text: string): TrackFile {
     );
   });
   if (points.length === 0) throw new TrackFileError('no_points', 'The CSV file has no data rows');
-  return { points: points.sort((a, b) => a.t - b.t), pauses: [] };
+  return createTrackFile(points, []);
 }

@@ -1,7 +1,7 @@
 import { Parser } from 'htmlparser2';
 import { roundTrackPoint, type TimeRange, type TrackPoint } from '../tracking';
-import { TrackFileError, type TrackFile } from './trackFile';
-import { parseDegrees, parseOptionalNumber, parseTime } from './values';
+import { createTrackFile, TrackFileError, type TrackFile } from './trackFile';
+import { parseOptionalNumber, parseTime } from './values';
 
 /** The attributes and the texts of the elements inside one `trkpt`, by name without a prefix. */
 type PointFields = Partial<Record<string, string>>;
@@ -41,7 +41,7 @@ export class GpxParser {
     if (this.points.length === 0) {
       throw new TrackFileError('no_times', 'The GPX file has no <trkpt> with a <time>');
     }
-    return { points: this.points.sort((a, b) => a.t - b.t), pauses: this.pauses };
+    return createTrackFile(this.points, this.pauses);
   }
 
   private openElement(name: string, attributes: PointFields): void {
@@ -78,8 +78,8 @@ export class GpxParser {
     this.points.push(
       roundTrackPoint({
         t: parseTime(time, `${location}: time`),
-        lat: parseDegrees(lat, 90, `${location}: lat`),
-        lon: parseDegrees(lon, 180, `${location}: lon`),
+        lat: parseOptionalNumber(lat, `${location}: lat`) ?? NaN,
+        lon: parseOptionalNumber(lon, `${location}: lon`) ?? NaN,
         altM: parseOptionalNumber(ele, `${location}: ele`),
         accuracyM: parseOptionalNumber(accuracy, `${location}: accuracy`),
         speedMs: parseOptionalNumber(speed, `${location}: speed`),

@@ -1,4 +1,4 @@
-import type { TimeRange, TrackPoint } from '../tracking';
+import { hasValidCoordinates, type TimeRange, type TrackPoint } from '../tracking';
 
 export const MAX_TRACK_FILE_BYTES = 50 * 1024 * 1024;
 
@@ -21,4 +21,16 @@ export class TrackFileError extends Error {
   ) {
     super(message);
   }
+}
+
+/** Drops the points that a receiver wrote without a position, as the tracker does. */
+export function createTrackFile(points: readonly TrackPoint[], pauses: TimeRange[]): TrackFile {
+  const validPoints = points.filter(hasValidCoordinates);
+  if (validPoints.length === 0) {
+    throw new TrackFileError(
+      'no_points',
+      `None of ${points.length} points has lat within ±90 and lon within ±180`,
+    );
+  }
+  return { points: validPoints.sort((a, b) => a.t - b.t), pauses };
 }

@@ -8,7 +8,7 @@ const ISO_TIME_PATTERN =
 const EPOCH_TIME_PATTERN = /^(?:(1\d{9}(?:\.\d+)?)|(1\d{12}))$/;
 
 /** `field` names the value and its location in the file, for the error message. */
-export function createValueError(field: string, expected: string, text: string): TrackFileError {
+function createValueError(field: string, expected: string, text: string): TrackFileError {
   return new TrackFileError('invalid_value', `${field} must be ${expected}, received "${text}"`);
 }
 
@@ -18,14 +18,6 @@ export function parseOptionalNumber(text: string | undefined, field: string): nu
   if (NUMBER_PATTERN.test(trimmedText)) return Number(trimmedText.replace(',', '.'));
   if (UNKNOWN_VALUE_PATTERN.test(trimmedText)) return null;
   throw createValueError(field, 'a number', trimmedText);
-}
-
-export function parseDegrees(text: string | undefined, limit: 90 | 180, field: string): number {
-  const degrees = parseOptionalNumber(text, field);
-  if (degrees === null || Math.abs(degrees) > limit) {
-    throw createValueError(field, `from -${limit} to ${limit}`, text ?? '');
-  }
-  return degrees;
 }
 
 /** Returns epoch milliseconds. A time without an offset is UTC, as GPX specifies. */

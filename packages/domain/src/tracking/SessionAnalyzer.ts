@@ -1,4 +1,4 @@
-import type { GeoPoint } from '../geo';
+import { calculateRecordingS, overlapsPause } from './pauses';
 import { MeasuredTrack } from './points/MeasuredTrack';
 import { findResortId } from './resort';
 import { classifyWaypoints } from './segments/classifyWaypoints';
@@ -11,9 +11,18 @@ import {
   SUSPECT_SPEED_KMH,
   type MeasuredSegment,
 } from './statistics';
-import { calculateRecordingS, createTimeline } from './timeline';
+import { createTimeline } from './timeline';
 import type { TrailIndex } from './trailIndex/TrailIndex';
-import type { AnalyzedSession, Run, Segment, SessionStats, TimeRange, TrackPoint } from './types';
+import type {
+  AnalyzedSession,
+  RoutePoint,
+  Run,
+  SessionAnalysis,
+  Segment,
+  SessionStats,
+  TimeRange,
+  TrackPoint,
+} from './types';
 
 /** Segments are settled at a checkpoint, after at least this many further waypoints. */
 const MIN_CHECKPOINT_INTERVAL = 48;
@@ -31,6 +40,11 @@ export interface LiveSnapshot {
   lastRun: Run | null;
   /** The session's `startT` until the skier moves. */
   lastMovementT: number;
+}
+
+function sortByTime(points: readonly TrackPoint[]): readonly TrackPoint[] {
+  const isSorted = points.every(({ t }, index) => index === 0 || t >= points[index - 1]!.t);
+  return isSorted ? points : points.filter(({ t }) => !Number.isNaN(t)).sort((a, b) => a.t - b.t);
 }
 
 /**
@@ -56,10 +70,10 @@ export class SessionAnalyzer {
 
   /** `points` can be in any order. Those older than the session or inside a pause are dropped. */
   addPoints(points: readonly TrackPoint[]): void {
-    const sortedPoints = points.filter(({ t }) => t >= this.startT).sort((a, b) => a.t - b.t);
-    for (const point of sortedPoints) {
-      const isPaused = this.pauses.some(({ startT, endT }) => point.t > startT && point.t < endT);
-      if (!isPaused) this.track.addPoint(point);
+    this.track.reserve(points.length);
+    for (const point of sortByTime(points)) {
+      if (point.t >= this.startT && !overlapsPause(point.t, point.t, this.pauses))
+        this.track.addPoint(point);
     }
   }
 
@@ -75,33 +89,35 @@ export class SessionAnalyzer {
 
   getSnapshot(nowT: number): LiveSnapshot {
     const openSegments = this.update();
-    const lastSample = this.track.samples.at(-1);
+    const { lastPoint, samples } = this.track;
     const currentSegment = this.findCurrentSegment(openSegments);
     const isLastRun = ({ segment }: MeasuredSegment): boolean =>
       segment.type === 'run' && segment !== currentSegment;
     const lastRun = openSegments.findLast(isLastRun) ?? this.settledSegments.findLast(isLastRun);
     const hasSpeed =
-      lastSample &&
-      nowT - lastSample.t <= MAX_SPEED_AGE_MS &&
-      this.pauses.at(-1)?.endT !== Infinity;
+      lastPoint && nowT - lastPoint.t <= MAX_SPEED_AGE_MS && this.pauses.at(-1)?.endT !== Infinity;
     return {
       stats: this.calculateStats(openSegments, nowT),
-      currentSpeedKmh: hasSpeed ? lastSample.speedKmh : 0,
-      lastPoint: this.track.lastPoint,
+      currentSpeedKmh: hasSpeed ? samples.speedsKmh[samples.length - 1]! : 0,
+      lastPoint,
       currentSegment,
       lastRun: lastRun?.segment.type === 'run' ? lastRun.segment : null,
       lastMovementT: this.findLastMovementT(),
     };
   }
 
-  /** The route so far, with about one point every 5 seconds of movement. */
-  getRoute(): GeoPoint[] {
+  /** Every kept point, with its smoothed altitude and its speed. */
+  createRoute(): RoutePoint[] {
     this.track.update(this.pauses);
-    return this.track.waypoints.slice();
+    return this.track.samples.createRoute();
   }
 
   /** The complete analysis of the session if it ended at `endT`. More points can follow. */
   getAnalysis(endT: number): AnalyzedSession {
+    return { ...this.getAnalysisWithoutRoute(endT), route: this.createRoute() };
+  }
+
+  getAnalysisWithoutRoute(endT: number): SessionAnalysis {
     const openSegments = this.update();
     const measuredSegments = [...this.settledSegments, ...openSegments];
     const segments = measuredSegments.map(({ segment }) => segment);
@@ -111,7 +127,6 @@ export class SessionAnalyzer {
       segments: createTimeline(segments, this.getTimeRange(endT)),
       resortId: findResortId(this.track.waypoints, measuredSegments, this.trailIndex),
       isSuspect: stats.maxSpeedKmh > SUSPECT_SPEED_KMH,
-      route: this.track.samples.slice(),
     };
   }
 

@@ -1,6 +1,6 @@
 import { SessionAnalyzer } from './SessionAnalyzer';
 import type { TrailIndex } from './trailIndex/TrailIndex';
-import type { AnalyzedSession, Recording } from './types';
+import type { AnalyzedSession, Recording, RoutePoint } from './types';
 
 /** Analyses the part of `recording` that its trim keeps. */
 export function analyzeSession(recording: Recording, trailIndex: TrailIndex): AnalyzedSession {
@@ -12,5 +12,13 @@ export function analyzeSession(recording: Recording, trailIndex: TrailIndex): An
     analyzer.resume(pause.endT);
   }
   analyzer.addPoints(recording.points.filter(({ t }) => t <= endT));
-  return analyzer.getAnalysis(endT);
+
+  let route: RoutePoint[] | undefined;
+  return {
+    ...analyzer.getAnalysisWithoutRoute(endT),
+    // Built on first use: it is one object per point, and only maps and charts read it.
+    get route() {
+      return (route ??= analyzer.createRoute());
+    },
+  };
 }

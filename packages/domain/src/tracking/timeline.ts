@@ -34,14 +34,3 @@ export function createTimeline(segments: readonly Segment[], range: TimeRange): 
   }
   return timeline;
 }
-
-/** The seconds of `range` that no pause covers. `pauses` are in time order. */
-export function calculateRecordingS(range: TimeRange, pauses: readonly TimeRange[]): number {
-  let recordingMs = 0;
-  let startT = range.startT;
-  for (const pause of pauses) {
-    recordingMs += Math.max(0, Math.min(pause.startT, range.endT) - startT);
-    startT = Math.max(startT, pause.endT);
-  }
-  return Math.round((recordingMs + Math.max(0, range.endT - startT)) / 1000);
-}

@@ -1,7 +1,7 @@
 import type { TrailIndex } from '../trailIndex/TrailIndex';
 import type { TimeRange, TrackPoint } from '../types';
 import { PointFilter } from './PointFilter';
-import { createNextSample, LOOKAHEAD_MS, type Sample } from './samples';
+import { LOOKAHEAD_MS, Samples } from './Samples';
 import { createWaypoint, isNextWaypoint, type Waypoint } from './waypoints';
 
 /**
@@ -9,16 +9,21 @@ import { createWaypoint, isNextWaypoint, type Waypoint } from './waypoints';
  * so `update` computes those again. Settled results never change.
  */
 export class MeasuredTrack {
-  readonly samples: Sample[] = [];
-  readonly waypoints: Waypoint[] = [];
-  settledWaypointCount = 0;
-  private settledSampleCount = 0;
   private readonly filter = new PointFilter();
+  readonly samples = new Samples(this.filter.kept);
+  readonly waypoints: Waypoint[] = [];
+  private settledSampleCount = 0;
+  settledWaypointCount = 0;
 
   constructor(private readonly trailIndex: TrailIndex) {}
 
   get lastPoint(): TrackPoint | null {
-    return this.filter.points.at(-1) ?? null;
+    return this.filter.lastPoint;
+  }
+
+  /** Makes room for `pointCount` more points. */
+  reserve(pointCount: number): void {
+    this.filter.kept.reserve(this.filter.kept.length + pointCount);
   }
 
   addPoint(point: TrackPoint): void {
@@ -26,26 +31,31 @@ export class MeasuredTrack {
   }
 
   update(pauses: readonly TimeRange[]): void {
-    const { samples, waypoints } = this;
-    const { points, confirmedCount } = this.filter;
-    samples.length = this.settledSampleCount;
-    waypoints.length = this.settledWaypointCount;
-    while (samples.length < points.length) samples.push(createNextSample(points, samples, pauses));
+    this.samples.measureFrom(this.settledSampleCount, pauses);
+    this.updateWaypoints();
+    this.settleResults();
+  }
 
+  private updateWaypoints(): void {
+    const { samples, waypoints } = this;
+    waypoints.length = this.settledWaypointCount;
+    let previous = waypoints.at(-1);
     // A waypoint depends on the sample after it, so the last settled sample is examined again.
     for (let index = Math.max(0, this.settledSampleCount - 1); index < samples.length; index++) {
-      const previous = waypoints[waypoints.length - 1];
       if (isNextWaypoint(samples, index, previous)) {
-        waypoints.push(createWaypoint(samples, index, previous, this.trailIndex));
+        previous = createWaypoint(samples, index, previous, this.trailIndex);
+        waypoints.push(previous);
       }
     }
+  }
 
-    const settledT = (points[confirmedCount - 1]?.t ?? -Infinity) - LOOKAHEAD_MS;
-    while ((samples[this.settledSampleCount]?.t ?? Infinity) < settledT) this.settledSampleCount++;
-    while (
-      (waypoints[this.settledWaypointCount]?.sampleIndex ?? Infinity) <
-      this.settledSampleCount - 1
-    ) {
+  private settleResults(): void {
+    const { kept, confirmedCount } = this.filter;
+    if (confirmedCount === 0) return;
+    const settledT = kept.times[confirmedCount - 1]! - LOOKAHEAD_MS;
+    while (kept.times[this.settledSampleCount]! < settledT) this.settledSampleCount++;
+    // The last sample is always a waypoint and never settled, which ends this loop.
+    while (this.waypoints[this.settledWaypointCount]!.sampleIndex < this.settledSampleCount - 1) {
       this.settledWaypointCount++;
     }
   }

@@ -1,5 +1,6 @@
 import { calculateDistanceM, type GeoPoint } from '../../geo';
 import type { TrackPoint } from '../types';
+import { KeptPoints } from './KeptPoints';
 
 export const MAX_ACCURACY_M = 30;
 const MAX_JUMP_SPEED_MS = 150 / 3.6;
@@ -9,12 +10,6 @@ const REVOCABLE_POINT_COUNT = 3;
 const QUORUM_POINT_COUNT = REVOCABLE_POINT_COUNT + 1;
 /** First points this far from the next one are a position that the phone had cached. */
 const CACHED_POSITION_DISTANCE_M = 3000;
-
-export interface KeptPoint extends TrackPoint {
-  /** The distance from the previous kept point, and the sum of those distances so far. */
-  stepM: number;
-  pathM: number;
-}
 
 export function hasValidCoordinates({ lat, lon }: GeoPoint): boolean {
   return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0);
@@ -30,31 +25,39 @@ function isJump(from: TrackPoint, to: TrackPoint): boolean {
 
 /** Stage 1: drops invalid, inaccurate, repeated and outlying points. */
 export class PointFilter {
-  readonly points: KeptPoint[] = [];
-  /** The first `confirmedCount` points never change. */
+  readonly kept = new KeptPoints();
+  /** The first `confirmedCount` kept points never change. */
   confirmedCount = 0;
   /** The latest dropped jumps, as long as they agree with each other. */
   private rejectedPoints: TrackPoint[] = [];
 
-  addPoint(point: TrackPoint): void {
-    if (!hasValidCoordinates(point) || (point.accuracyM ?? 0) > MAX_ACCURACY_M) return;
-    const lastPoint = this.points[this.points.length - 1];
-    if (!lastPoint) return this.keepPoint(point, 0);
-    if (point.t <= lastPoint.t) return;
-
-    const stepM = calculateDistanceM(lastPoint, point);
-    if (exceedsJumpSpeed(stepM, point.t - lastPoint.t)) return this.rejectPoint(point);
-    if (this.confirmedCount === 0 && stepM > CACHED_POSITION_DISTANCE_M) {
-      this.points.length = 0;
-      return this.keepPoint(point, 0);
-    }
-    this.keepPoint(point, stepM);
+  get lastPoint(): TrackPoint | null {
+    return this.kept.length > 0 ? this.kept.points[this.kept.length - 1]! : null;
   }
 
-  private keepPoint({ t, lat, lon, altM, accuracyM, speedMs }: TrackPoint, stepM: number): void {
-    const pathM = (this.points[this.points.length - 1]?.pathM ?? 0) + stepM;
-    this.points.push({ t, lat, lon, altM, accuracyM, speedMs, stepM, pathM });
-    this.confirmedCount = Math.max(this.confirmedCount, this.points.length - REVOCABLE_POINT_COUNT);
+  addPoint(point: TrackPoint): void {
+    if (!hasValidCoordinates(point) || (point.accuracyM ?? 0) > MAX_ACCURACY_M) return;
+    const { kept } = this;
+    const last = kept.length - 1;
+    if (last >= 0 && point.t <= kept.times[last]!) return;
+    kept.addPoint(point);
+    if (last < 0) return;
+
+    const stepM = kept.getPathM(last, last + 1);
+    if (exceedsJumpSpeed(stepM, kept.getDurationMs(last, last + 1))) {
+      kept.truncate(last + 1);
+      this.rejectPoint(point);
+      return;
+    }
+    if (this.confirmedCount === 0 && stepM > CACHED_POSITION_DISTANCE_M) {
+      kept.truncate(0);
+      kept.addPoint(point);
+    }
+    this.confirmPoints();
+  }
+
+  private confirmPoints(): void {
+    this.confirmedCount = Math.max(this.confirmedCount, this.kept.length - REVOCABLE_POINT_COUNT);
     if (this.rejectedPoints.length > 0) this.rejectedPoints = [];
   }
 
@@ -68,12 +71,10 @@ export class PointFilter {
 
   /** A jump from a confirmed point can remain. The next stage counts no distance across it. */
   private acceptQuorum(quorum: readonly TrackPoint[]): void {
-    while (this.points.length > this.confirmedCount && isJump(this.points.at(-1)!, quorum[0]!)) {
-      this.points.pop();
+    while (this.kept.length > this.confirmedCount && isJump(this.lastPoint!, quorum[0]!)) {
+      this.kept.truncate(this.kept.length - 1);
     }
-    for (const point of quorum) {
-      const lastPoint = this.points.at(-1);
-      this.keepPoint(point, lastPoint ? calculateDistanceM(lastPoint, point) : 0);
-    }
+    quorum.forEach((point) => this.kept.addPoint(point));
+    this.confirmPoints();
   }
 }

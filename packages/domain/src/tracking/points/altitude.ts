@@ -1,38 +1,34 @@
-import type { TrackPoint } from '../types';
+import type { KeptPoints } from './KeptPoints';
 
-const ALTITUDE_WINDOW_MS = 10_000;
-const MAX_NEIGHBOR_COUNT = 5;
+const WINDOW_MS = 10_000;
+const MAX_NEIGHBOR_COUNT = 6;
 
-const sortedAltitudes = new Float64Array(2 * MAX_NEIGHBOR_COUNT + 1);
+function calculateMedianOf3(a: number, b: number, c: number): number {
+  return Math.max(Math.min(a, b), Math.min(Math.max(a, b), c));
+}
+
+function calculateMedianOf5(a: number, b: number, c: number, d: number, e: number): number {
+  // The lowest and the highest of the first four cannot be the median.
+  const lower = Math.max(Math.min(a, b), Math.min(c, d));
+  const upper = Math.min(Math.max(a, b), Math.max(c, d));
+  return calculateMedianOf3(lower, upper, e);
+}
 
 /**
- * The median altitude of a window with equally many points on both sides of `index`. Unlike a
- * mean, it removes spikes and leaves a steady climb or descent unchanged.
+ * The median of five altitudes, spread evenly on both sides of `index`. Unlike a mean, it removes
+ * spikes and leaves a steady climb or descent unchanged. Returns `NaN` for an unknown altitude.
  */
-export function smoothAltitude(points: readonly TrackPoint[], index: number): number | null {
-  const { t } = points[index]!;
-  let neighborCount = 0;
-  while (neighborCount < MAX_NEIGHBOR_COUNT && neighborCount < index) {
-    const before = points[index - neighborCount - 1]!;
-    const after = points[index + neighborCount + 1];
-    if (!after || t - before.t > ALTITUDE_WINDOW_MS || after.t - t > ALTITUDE_WINDOW_MS) break;
-    neighborCount++;
-  }
-
-  // An insertion sort into a shared buffer, since this runs for every point.
-  let count = 0;
-  for (
-    let windowIndex = index - neighborCount;
-    windowIndex <= index + neighborCount;
-    windowIndex++
-  ) {
-    const { altM } = points[windowIndex]!;
-    if (altM === null) continue;
-    let position = count++;
-    for (; position > 0 && sortedAltitudes[position - 1]! > altM; position--) {
-      sortedAltitudes[position] = sortedAltitudes[position - 1]!;
-    }
-    sortedAltitudes[position] = altM;
-  }
-  return count === 0 ? null : sortedAltitudes[count >> 1]!;
+export function smoothAltitude({ times, altitudesM, length }: KeptPoints, index: number): number {
+  const t = times[index]!;
+  let far = Math.min(MAX_NEIGHBOR_COUNT, index, length - 1 - index);
+  while (t - times[index - far]! > WINDOW_MS || times[index + far]! - t > WINDOW_MS) far--;
+  const near = Math.ceil(far / 2);
+  const medianM = calculateMedianOf5(
+    altitudesM[index - far]!,
+    altitudesM[index - near]!,
+    altitudesM[index]!,
+    altitudesM[index + near]!,
+    altitudesM[index + far]!,
+  );
+  return Number.isNaN(medianM) ? altitudesM[index]! : medianM;
 }

@@ -1,12 +1,11 @@
-import { calculateDistanceM } from '../../geo';
-import type { KeptPoint } from './PointFilter';
+import type { KeptPoints } from './KeptPoints';
 
 /** Points further apart than this are on the two sides of a gap. */
 export const MAX_POINT_INTERVAL_MS = 15_000;
 export const MIN_MOVING_SPEED_MS = 1;
 
 const SPEED_WINDOW_MS = 2_000;
-/** One speed supports another up to this multiple of itself, plus the margin. */
+/** The positions support a device speed up to this multiple of their own, plus the margin. */
 const SUPPORT_RATIO = 1.5;
 const SUPPORT_MARGIN_MS = 2;
 
@@ -21,65 +20,59 @@ const MIN_STRAIGHTNESS = 0.25;
 const MIN_SPIKE_STEP_M = 15;
 const MAX_SPIKE_STRAIGHTNESS = 0.4;
 
-function findWindowStart(points: readonly KeptPoint[], index: number, startT: number): KeptPoint {
-  let startIndex = index;
-  while (startIndex > 0 && points[startIndex - 1]!.t >= startT) startIndex--;
-  return points[startIndex]!;
-}
-
-function findWindowEnd(points: readonly KeptPoint[], index: number, endT: number): KeptPoint {
-  let endIndex = index;
-  while (endIndex < points.length - 1 && points[endIndex + 1]!.t <= endT) endIndex++;
-  return points[endIndex]!;
-}
-
-function getSupportedSpeedMs(speedMs: number): number {
-  return speedMs * SUPPORT_RATIO + SUPPORT_MARGIN_MS;
-}
-
 /**
  * The device's speed where the positions support it, and otherwise the speed of the positions.
  * A device speed of 0 is no measurement: phones report it on slow lifts.
  */
-export function estimateSpeedMs(points: readonly KeptPoint[], index: number): number {
-  const { t, speedMs } = points[index]!;
-  const from = findWindowStart(points, index - 1, t - SPEED_WINDOW_MS);
-  const to = findWindowEnd(points, index, t + SPEED_WINDOW_MS);
-  const positionSpeedMs = (calculateDistanceM(from, to) * 1000) / (to.t - from.t);
-  return speedMs && speedMs <= getSupportedSpeedMs(positionSpeedMs) ? speedMs : positionSpeedMs;
+export function estimateSpeedMs(kept: KeptPoints, index: number): number {
+  const { speedMs } = kept.points[index]!;
+  const start = kept.findWindowStart(index, SPEED_WINDOW_MS);
+  const end = kept.findWindowEnd(index, SPEED_WINDOW_MS);
+  const positionSpeedMs = (kept.getChordM(start, end) * 1000) / kept.getDurationMs(start, end);
+  const maxSupportedSpeedMs = positionSpeedMs * SUPPORT_RATIO + SUPPORT_MARGIN_MS;
+  return speedMs && speedMs <= maxSupportedSpeedMs ? speedMs : positionSpeedMs;
 }
 
-/** Whether the position leaps to `points[index]` and straight back, as it does indoors. */
-function isSpike(points: readonly KeptPoint[], index: number): boolean {
-  const point = points[index]!;
-  if (point.stepM < MIN_SPIKE_STEP_M) return false;
-  const before = points[index - 1]!;
-  const after = points[index + 1];
+function isLeap(kept: KeptPoints, start: number): boolean {
   return (
-    after !== undefined &&
-    after.stepM >= MIN_SPIKE_STEP_M &&
-    Math.max(point.t - before.t, after.t - point.t) <= MAX_POINT_INTERVAL_MS &&
-    calculateDistanceM(before, after) < MAX_SPIKE_STRAIGHTNESS * (point.stepM + after.stepM)
+    kept.getPathM(start, start + 1) >= MIN_SPIKE_STEP_M &&
+    kept.getDurationMs(start, start + 1) <= MAX_POINT_INTERVAL_MS
   );
 }
 
-function isDrift(points: readonly KeptPoint[], index: number): boolean {
-  const point = points[index]!;
-  const from = findWindowStart(points, index - 1, point.t - DRIFT_WINDOW_MS);
-  const to = findWindowEnd(points, index, point.t + DRIFT_WINDOW_MS);
-  const progressM = calculateDistanceM(from, to);
-  const durationMs = Math.min(to.t - from.t, MAX_PROGRESS_DURATION_MS);
-  if (progressM * 1000 < MIN_PROGRESS_SPEED_MS * durationMs) return true;
-  if ((point.speedMs ?? 0) >= MIN_MOVING_SPEED_MS) return false;
+/** Whether the position leaps to the point at `index` and straight back, as it does indoors. */
+function isSpike(kept: KeptPoints, index: number): boolean {
+  return (
+    index > 0 &&
+    index < kept.length - 1 &&
+    isLeap(kept, index - 1) &&
+    isLeap(kept, index) &&
+    kept.getChordM(index - 1, index + 1) <
+      MAX_SPIKE_STRAIGHTNESS * kept.getPathM(index - 1, index + 1)
+  );
+}
 
-  const accuracyM = Math.max(from.accuracyM ?? 0, point.accuracyM ?? 0, to.accuracyM ?? 0);
+function isDrift(kept: KeptPoints, index: number): boolean {
+  const start = kept.findWindowStart(index, DRIFT_WINDOW_MS);
+  const end = kept.findWindowEnd(index, DRIFT_WINDOW_MS);
+  const progressM = kept.getChordM(start, end);
+  const durationMs = Math.min(kept.getDurationMs(start, end), MAX_PROGRESS_DURATION_MS);
+  if (progressM * 1000 < MIN_PROGRESS_SPEED_MS * durationMs) return true;
+
+  const { points } = kept;
+  if ((points[index]!.speedMs ?? 0) >= MIN_MOVING_SPEED_MS) return false;
+  const accuracyM = Math.max(
+    points[start]!.accuracyM ?? 0,
+    points[index]!.accuracyM ?? 0,
+    points[end]!.accuracyM ?? 0,
+  );
   return (
     progressM < MIN_PROGRESS_PER_ACCURACY * accuracyM ||
-    progressM < MIN_STRAIGHTNESS * (to.pathM - from.pathM)
+    progressM < MIN_STRAIGHTNESS * kept.getPathM(start, end)
   );
 }
 
 /** Whether the step that ends at `index` is GPS error and no movement of the phone. */
-export function isNoise(points: readonly KeptPoint[], index: number): boolean {
-  return isDrift(points, index) || isSpike(points, index - 1) || isSpike(points, index);
+export function isNoise(kept: KeptPoints, index: number): boolean {
+  return isDrift(kept, index) || isSpike(kept, index - 1) || isSpike(kept, index);
 }

@@ -1,8 +1,8 @@
-import { calculateDistanceM, type GeoPoint } from '../../geo';
+import type { GeoPoint } from '../../geo';
 import type { Lift, Slope } from '../../trailMaps';
 import type { LineMatch } from '../trailIndex/LineIndex';
 import type { TrailIndex } from '../trailIndex/TrailIndex';
-import type { Sample } from './samples';
+import type { Samples } from './Samples';
 
 const MIN_WAYPOINT_DISTANCE_M = 10;
 const MIN_WAYPOINT_INTERVAL_MS = 5000;
@@ -27,46 +27,44 @@ export interface Waypoint extends GeoPoint {
   slopes: LineMatch<Slope>[];
 }
 
-/** Stage 3: whether `samples[index]` is the next waypoint. Both sides of a gap always are. */
+/** Stage 3: whether the sample at `index` is the next waypoint. Both sides of a break always are. */
 export function isNextWaypoint(
-  samples: readonly Sample[],
+  samples: Samples,
   index: number,
   previous: Waypoint | undefined,
 ): boolean {
-  const sample = samples[index]!;
-  const nextSample = samples[index + 1];
-  if (!previous || !nextSample || sample.followsBreak || nextSample.followsBreak) return true;
+  if (!previous || index === samples.length - 1) return true;
+  const { kept, stepKinds, totalDistancesM } = samples;
+  if (stepKinds[index] === 'break' || stepKinds[index + 1] === 'break') return true;
   return (
-    (sample.t - previous.t >= MIN_WAYPOINT_INTERVAL_MS || nextSample.followsGap) &&
-    sample.totalDistanceM > previous.totalDistanceM &&
-    calculateDistanceM(previous, sample) >= MIN_WAYPOINT_DISTANCE_M
+    (kept.times[index]! - previous.t >= MIN_WAYPOINT_INTERVAL_MS ||
+      stepKinds[index + 1] === 'gap') &&
+    totalDistancesM[index]! > previous.totalDistanceM &&
+    kept.getChordM(previous.sampleIndex, index) >= MIN_WAYPOINT_DISTANCE_M
   );
 }
 
 export function createWaypoint(
-  samples: readonly Sample[],
+  samples: Samples,
   index: number,
   previous: Waypoint | undefined,
   trailIndex: TrailIndex,
 ): Waypoint {
-  const sample = samples[index]!;
-  let heldSpeedKmh = 0;
-  for (let stepIndex = (previous?.sampleIndex ?? index) + 1; stepIndex <= index; stepIndex++) {
-    heldSpeedKmh = Math.max(heldSpeedKmh, samples[stepIndex]!.heldSpeedKmh);
-  }
+  const point = samples.kept.points[index]!;
+  const previousIndex = previous?.sampleIndex ?? index;
   return {
-    t: sample.t,
-    lat: sample.lat,
-    lon: sample.lon,
-    altM: sample.altM ?? NaN,
+    t: point.t,
+    lat: point.lat,
+    lon: point.lon,
+    altM: samples.altitudesM[index]!,
     sampleIndex: index,
-    totalDistanceM: sample.totalDistanceM,
-    totalMovingS: sample.totalMovingS,
-    stepM: previous ? calculateDistanceM(previous, sample) : 0,
-    stepS: previous ? (sample.t - previous.t) / 1000 : 0,
-    heldSpeedKmh,
-    followsBreak: sample.followsBreak,
-    lifts: trailIndex.lifts.matchLines(sample),
-    slopes: trailIndex.slopes.matchLines(sample),
+    totalDistanceM: samples.totalDistancesM[index]!,
+    totalMovingS: samples.totalMovingTimesS[index]!,
+    stepM: samples.kept.getChordM(previousIndex, index),
+    stepS: samples.kept.getDurationMs(previousIndex, index) / 1000,
+    heldSpeedKmh: samples.findMaxHeldSpeedKmh(previousIndex + 1, index),
+    followsBreak: samples.stepKinds[index] === 'break',
+    lifts: trailIndex.lifts.matchLines(point),
+    slopes: trailIndex.slopes.matchLines(point),
   };
 }

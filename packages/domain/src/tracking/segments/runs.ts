@@ -3,11 +3,11 @@ import { getGainM, isStop, sumStepsM, trimLevelEnds, type IndexRange, type Span 
 
 export const MIN_RUN_DROP_M = 30;
 /** Ground within this height of the top or the bottom of a descent is level. */
-const LEVEL_TOLERANCE_M = 3;
+const LEVEL_TOLERANCE_M = 4;
 /** Spending this long within this height of the top or the bottom is a rest outside the run. */
 const REST_TOLERANCE_M = 20;
 const MIN_REST_DURATION_S = 600;
-const MAX_WALKING_SPEED_MS = 1.5;
+const MAX_WALKING_SPEED_MS = 2;
 
 /** The highest and the later lowest waypoint with the largest difference in altitude. */
 export function findLargestDrop(waypoints: readonly Waypoint[], range: IndexRange): IndexRange {

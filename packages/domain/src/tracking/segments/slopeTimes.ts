@@ -29,14 +29,12 @@ function findStepTime(
   const from = waypoints[index - 1]!;
   const to = waypoints[index]!;
   const distanceM = from.totalDistanceM + fraction * (to.totalDistanceM - from.totalDistanceM);
-  let sampleIndex = from.sampleIndex + 1;
-  while (sampleIndex < to.sampleIndex && samples[sampleIndex]!.totalDistanceM < distanceM)
-    sampleIndex++;
-  const before = samples[sampleIndex - 1]!;
-  const after = samples[sampleIndex]!;
-  const sampleFraction =
-    (distanceM - before.totalDistanceM) / (after.totalDistanceM - before.totalDistanceM) || 0;
-  return Math.round(before.t + sampleFraction * (after.t - before.t));
+  const { kept, totalDistancesM } = samples;
+  let start = from.sampleIndex;
+  while (start < to.sampleIndex - 1 && totalDistancesM[start + 1]! < distanceM) start++;
+  const stepM = totalDistancesM[start + 1]! - totalDistancesM[start]!;
+  const stepFraction = stepM > 0 ? (distanceM - totalDistancesM[start]!) / stepM : 0;
+  return Math.round(kept.times[start]! + stepFraction * kept.getDurationMs(start, start + 1));
 }
 
 /** When the step that ends at waypoint `index` crosses the gate at `gateM` along a slope. */
