@@ -8,6 +8,7 @@ const SPEED_WINDOW_MS = 2_000;
 /** The positions support a device speed up to this multiple of their own, plus the margin. */
 const SUPPORT_RATIO = 1.5;
 const SUPPORT_MARGIN_MS = 2;
+const MAX_RESTING_PROGRESS_M = 0.5;
 
 const DRIFT_WINDOW_MS = 10_000;
 /** Slower progress across the drift window is drift. Across a gap, a minute's worth is enough. */
@@ -22,12 +23,16 @@ const MAX_SPIKE_STRAIGHTNESS = 0.4;
 
 /**
  * The device's speed where the positions support it, and otherwise the speed of the positions.
- * A device speed of 0 is no measurement: phones report it on slow lifts.
+ * Phones report 0 on slow lifts, so 0 stands only where the position rests on one side of it.
  */
 export function estimateSpeedMs(kept: KeptPoints, index: number): number {
   const { speedMs } = kept.points[index]!;
   const start = kept.findWindowStart(index, SPEED_WINDOW_MS);
   const end = kept.findWindowEnd(index, SPEED_WINDOW_MS);
+  if (speedMs === 0 && end > index) {
+    const progressM = Math.min(kept.getChordM(start, index), kept.getChordM(index, end));
+    if (progressM < MAX_RESTING_PROGRESS_M) return 0;
+  }
   const positionSpeedMs = (kept.getChordM(start, end) * 1000) / kept.getDurationMs(start, end);
   const maxSupportedSpeedMs = positionSpeedMs * SUPPORT_RATIO + SUPPORT_MARGIN_MS;
   return speedMs && speedMs <= maxSupportedSpeedMs ? speedMs : positionSpeedMs;
