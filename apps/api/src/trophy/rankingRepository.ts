@@ -1,3 +1,4 @@
+import type { Standing } from '@traccia/domain/trophy';
 import { sql, type Expression, type Selectable, type SqlBool } from 'kysely';
 import type { Database } from '../db/database';
 import type { TrophyTables } from './tables';
@@ -60,6 +61,22 @@ export async function calculateRank(db: Database, ranking: Ranking, key: SortKey
     .where(isAheadOf(key))
     .executeTakeFirstOrThrow();
   return aheadCount + 1;
+}
+
+/** The ranks of `total` in its three rankings, from one pass over the rows ahead of it. */
+export async function calculateAllRanks(db: Database, total: TotalRow): Promise<Standing['ranks']> {
+  const aheadCount = db.fn.countAll<number>();
+  const { resort, country, world } = await db
+    .selectFrom('trophyTotals')
+    .select([
+      aheadCount.filterWhere('resortId', '=', total.resortId).as('resort'),
+      aheadCount.filterWhere('countryCode', '=', total.countryCode).as('country'),
+      aheadCount.as('world'),
+    ])
+    .where('seasonId', '=', total.seasonId)
+    .where(isAheadOf(total))
+    .executeTakeFirstOrThrow();
+  return { resort: total.resortId ? resort + 1 : null, country: country + 1, world: world + 1 };
 }
 
 /** Up to `limit` rows behind `key`, or from first place without one. */

@@ -9,6 +9,7 @@ import type {
 import type { Database } from '../db/database';
 import { decodeRankingCursor, encodeRankingCursor } from './rankingCursor';
 import {
+  calculateAllRanks,
   calculateRank,
   findRowAhead,
   findTotal,
@@ -74,21 +75,10 @@ export async function getRankingPage(
 
 export async function getStanding(db: Database, user: User, seasonId: string): Promise<Standing> {
   const total = await findTotal(db, seasonId, user.id);
-
-  async function getRank(scope: RankingScope): Promise<number | null> {
-    const ranking = total && selectRanking(seasonId, scope, total);
-    return ranking && calculateRank(db, ranking, total);
+  if (!total) {
+    const ranks = { resort: null, country: null, world: null };
+    return { pins: 0, resortName: null, countryCode: user.countryCode, ranks };
   }
-
-  const [resort, country, world] = await Promise.all([
-    getRank('resort'),
-    getRank('country'),
-    getRank('world'),
-  ]);
-  return {
-    pins: total?.pins ?? 0,
-    resortName: total?.resortName ?? null,
-    countryCode: (total ?? user).countryCode,
-    ranks: { resort, country, world },
-  };
+  const { pins, resortName, countryCode } = total;
+  return { pins, resortName, countryCode, ranks: await calculateAllRanks(db, total) };
 }

@@ -47,8 +47,7 @@ export const trophyMigration: Migration = {
         resort_id text references resorts on delete set null,
         country_code text not null,
         primary key (user_id, season_id)
-      ) with (autovacuum_vacuum_scale_factor = 0.01, autovacuum_vacuum_insert_scale_factor = 0.01);
-      -- A rank is a count over one of these indexes. Frequent vacuums keep that an index-only scan.
+      );
       create index on trophy_totals (season_id, negated_pins, reached_at, user_id);
       create index on trophy_totals (season_id, country_code, negated_pins, reached_at, user_id);
       create index on trophy_totals (season_id, resort_id, negated_pins, reached_at, user_id);
