@@ -16,6 +16,7 @@ const darkColors = {
   goldText: '#FFC94D',
   /** The raised part of a segmented control. */
   selectedSegment: '#0E1114',
+  switchTrack: '#4A5461',
   backdrop: '#000000A6',
 };
 
@@ -38,6 +39,7 @@ const lightColors: Record<ColorToken, string> = {
   gold: '#D18F00',
   goldText: '#946A00',
   selectedSegment: '#FFFFFF',
+  switchTrack: '#AEB8C4',
   backdrop: '#0F172073',
 };
 
@@ -113,5 +115,10 @@ export const fontFamilies = {
 
 /** Adds an alpha channel to a `#RRGGBB` colour. `opacity` is 0 to 1. */
 export function applyOpacity(color: string, opacity: number): string {
-  return color + Math.round(opacity * 255).toString(16).padStart(2, '0');
+  return (
+    color +
+    Math.round(opacity * 255)
+      .toString(16)
+      .padStart(2, '0')
+  );
 }

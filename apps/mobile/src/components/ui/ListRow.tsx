@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
 import { useTheme } from '../../hooks/useTheme';
-import { mapColors, spacing, type ColorToken, type Tone } from '../../theme';
+import { mapColors, radii, spacing, type ColorToken, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TintedIcon } from './TintedIcon';
@@ -18,13 +17,24 @@ interface RowContentProps {
   leading?: ReactNode;
 }
 
-function RowContent({ title, subtitle, subtitleColor, icon, tone, leading }: RowContentProps): ReactElement {
+function RowContent({
+  title,
+  subtitle,
+  subtitleColor,
+  icon,
+  tone,
+  leading,
+}: RowContentProps): ReactElement {
   return (
     <>
       {leading ?? (icon && <TintedIcon name={icon} tone={tone} />)}
       <View style={styles.texts}>
         <Text variant="bodyStrong">{title}</Text>
-        {subtitle ? <Text variant="secondary" color={subtitleColor}>{subtitle}</Text> : null}
+        {subtitle ? (
+          <Text variant="secondary" color={subtitleColor}>
+            {subtitle}
+          </Text>
+        ) : null}
       </View>
     </>
   );
@@ -57,7 +67,11 @@ export function RadioRow({ isSelected, onPress, ...content }: RadioRowProps): Re
   return (
     <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={styles.row}>
       <RowContent {...content} />
-      <Icon name={isSelected ? 'checkmark-circle' : 'ellipse-outline'} size={24} color={isSelected ? 'primary' : 'onSurfaceVariant'} />
+      <Icon
+        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+        size={24}
+        color={isSelected ? 'primary' : 'onSurfaceVariant'}
+      />
     </Touchable>
   );
 }
@@ -68,25 +82,51 @@ interface SwitchRowProps extends RowContentProps {
   onChange(isOn: boolean): void;
 }
 
-export function SwitchRow({ isOn, isDisabled, onChange, ...content }: SwitchRowProps): ReactElement {
+/** The whole row is the switch, so that it is easy to hit in gloves. */
+export function SwitchRow({
+  isOn,
+  isDisabled,
+  onChange,
+  ...content
+}: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <View style={styles.row}>
+    <Touchable
+      role="switch"
+      aria-checked={isOn}
+      disabled={isDisabled}
+      onPress={() => onChange(!isOn)}
+      style={styles.row}
+    >
       <RowContent {...content} />
-      <Switch
-        aria-label={content.title}
-        value={isOn}
-        disabled={isDisabled}
-        onValueChange={onChange}
-        color={colors.primary}
-        thumbColor={mapColors.casing}
-        trackColor={{ true: colors.primary, false: colors.onSurfaceVariant }}
-      />
-    </View>
+      <View
+        style={[
+          styles.switchTrack,
+          isOn
+            ? { alignItems: 'flex-end', backgroundColor: colors.primary }
+            : { backgroundColor: colors.switchTrack },
+        ]}
+      >
+        <View style={styles.switchThumb} />
+      </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 56, paddingVertical: spacing.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 56,
+    paddingVertical: spacing.md,
+  },
   texts: { flex: 1 },
+  switchTrack: { width: 48, padding: 3, borderRadius: radii.pill },
+  switchThumb: {
+    width: 22,
+    height: 22,
+    borderRadius: radii.pill,
+    backgroundColor: mapColors.casing,
+  },
 });

@@ -106,7 +106,7 @@ export const resorts = {
       level5: 'Very high',
     },
     levelLabel: 'Level {{level}} of 5',
-    validity: 'Issued {{issued}} · valid until {{until}}',
+    validity: 'Issued {{issued}}\nValid until {{until}}',
     source: 'Source: {{name}}',
     readMore: 'Read the full bulletin',
     readLess: 'Show less',
@@ -117,7 +117,7 @@ export const resorts = {
     expiredMessage:
       'The last bulletin ended {{time}}, so today’s danger is unknown. Ask the ski patrol before leaving the slopes.',
     lastBulletin: 'Last bulletin',
-    expiredLevel: 'No longer valid. It was {{level}}.',
+    expiredLevel: 'Expired. It was {{level}}',
     upcoming: 'Next bulletin',
     upcomingFrom: '{{level}}, from {{time}}',
     treeline: 'the tree line',

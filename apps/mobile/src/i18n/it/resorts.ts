@@ -109,7 +109,7 @@ export const resorts: Translations['resorts'] = {
       level5: 'Molto forte',
     },
     levelLabel: 'Grado {{level}} su 5',
-    validity: 'Emesso: {{issued}} · scadenza: {{until}}',
+    validity: 'Emesso {{issued}}\nValido fino a {{until}}',
     source: 'Fonte: {{name}}',
     readMore: 'Leggi tutto il bollettino',
     readLess: 'Mostra meno',
@@ -120,7 +120,7 @@ export const resorts: Translations['resorts'] = {
     expiredMessage:
       'L’ultimo bollettino è scaduto ({{time}}) e il pericolo di oggi non è noto. Chiedi al soccorso piste prima di uscire dai tracciati.',
     lastBulletin: 'Ultimo bollettino',
-    expiredLevel: 'Non più valido. Era {{level}}.',
+    expiredLevel: 'Scaduto. Era {{level}}',
     upcoming: 'Prossimo bollettino',
     upcomingFrom: '{{level}} · inizio: {{time}}',
     treeline: 'il limite del bosco',

@@ -20,12 +20,17 @@ export function BulletinText({
   timeZone: string;
 }): ReactElement {
   const { t } = useTranslation();
-  const { formatRecentTime } = useFormatters();
+  const { formatDate, formatTime } = useFormatters();
   const openUrl = useOpenUrl();
   const [isExpanded, setIsExpanded] = useState(false);
   const { headline, text, sourceName, sourceUrl } = bulletin;
   const isCollapsible = text.length > COLLAPSIBLE_TEXT_LENGTH;
   const source = t('resorts.safety.source', { name: sourceName });
+
+  function formatDateTime(isoTime: string): string {
+    const instantT = Date.parse(isoTime);
+    return `${formatDate(instantT, 'weekdayShort', timeZone)}, ${formatTime(instantT, timeZone)}`;
+  }
 
   return (
     <>
@@ -47,8 +52,8 @@ export function BulletinText({
       <View>
         <Text variant="secondary">
           {t('resorts.safety.validity', {
-            issued: formatRecentTime(Date.parse(bulletin.issuedAt), timeZone),
-            until: formatRecentTime(Date.parse(bulletin.validUntil), timeZone),
+            issued: formatDateTime(bulletin.issuedAt),
+            until: formatDateTime(bulletin.validUntil),
           })}
         </Text>
         {sourceUrl === null ? (

@@ -22,6 +22,10 @@ export function DangerCard({
   const formatScope = useScopeText();
   const { dangerLevel } = bulletin;
   const ratings = [...bulletin.ratings].sort((a, b) => b.dangerLevel - a.dangerLevel);
+  const isVarying = ratings.some(
+    ({ lowerBound, upperBound, period }) =>
+      lowerBound !== null || upperBound !== null || period !== 'allDay',
+  );
 
   return (
     <Card>
@@ -46,7 +50,7 @@ export function DangerCard({
           />
         ))}
       </Row>
-      {ratings.length > 1 && (
+      {isVarying && (
         <Row gap="lg">
           <DangerPyramid ratings={ratings} />
           <View style={[styles.fill, styles.ratings]}>

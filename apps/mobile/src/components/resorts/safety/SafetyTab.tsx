@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePublicResource } from '../../../hooks/usePublicResource';
 import { getBulletinsResource } from '../../../services/resorts/resources';
+import { EmergencySheet } from '../../emergency/EmergencySheet';
 import { CardGroup, ListRow, OfflineNotice, Sheet } from '../../ui';
 import { PendingContent, TabContent } from '../ResortContent';
 import { BulletinSection } from './BulletinSection';
@@ -48,6 +49,7 @@ export function SafetyTab({ resort }: { resort: Resort }): ReactElement {
           />
         )}
       </CardGroup>
+      <EmergencySheet isVisible={openSheet === 'emergency'} onClose={closeSheet} />
       <Sheet
         isVisible={openSheet === 'rules'}
         title={t('resorts.safety.rulesTitle')}
