@@ -5,6 +5,7 @@ import { useUser } from '../hooks/useUser';
 import { CameraScreen } from '../screens/CameraScreen';
 import { AddFriendScreen } from '../screens/AddFriendScreen';
 import { ChallengeScreen } from '../screens/ChallengeScreen';
+import { DayDetailScreen } from '../screens/DayDetailScreen';
 import { FriendsMapScreen } from '../screens/FriendsMapScreen';
 import { NewChallengeScreen } from '../screens/NewChallengeScreen';
 import { PinHistoryScreen } from '../screens/PinHistoryScreen';
@@ -55,6 +56,7 @@ export function RootStack(): ReactElement {
             options={{ gestureEnabled: false }}
           />
           <Stack.Screen name="Profile" component={ProfileScreen} />
+          <Stack.Screen name="DayDetail" component={DayDetailScreen} />
           <Stack.Screen name="Trends" component={TrendsScreen} />
           <Stack.Screen name="Share" component={ShareScreen} />
           <Stack.Screen name="AddFriend" component={AddFriendScreen} />

@@ -39,6 +39,8 @@ interface SessionViewProps {
   photos: readonly SessionPhoto[];
   trailMaps: readonly TrailMap[];
   timeZone: string;
+  /** Says why there is no route, in place of the default text. */
+  emptyMapMessage?: string;
   /** Floating controls at the top right of the map. */
   mapActions?: ReactNode;
   /** Between the title and the figures. */
@@ -105,7 +107,9 @@ export function SessionView(props: SessionViewProps): ReactElement {
           ) : (
             <View style={[styles.emptyMap, { paddingTop: insets.top }]}>
               <Icon name="map-outline" size={36} tint={mapColors.unrated} />
-              <Text style={styles.emptyMapText}>{t('session.map.empty')}</Text>
+              <Text style={styles.emptyMapText}>
+                {props.emptyMapMessage ?? t('session.map.empty')}
+              </Text>
             </View>
           )}
           <MapToolbar

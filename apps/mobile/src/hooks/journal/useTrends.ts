@@ -1,19 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import {
   findPersonalRecords,
   groupDaysIntoSeasons,
   groupSessionsIntoDays,
   type JournalSeason,
-  mergeStats,
   type PersonalRecord,
   type TrendMetric,
 } from '@traccia/domain/journal';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useServices } from '../useServices';
-import { useToast } from '../useToast';
-import { useUser } from '../useUser';
 import { useSavedSessions } from './useSavedSessions';
+import { useShareDay } from './useShareDay';
 
 interface TrendsState {
   status: 'pending' | 'error' | 'success';
@@ -33,37 +28,22 @@ interface TrendsState {
 }
 
 export function useTrends(): TrendsState {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { journal } = useServices();
-  const user = useUser();
-  const showToast = useToast();
+  const shareDay = useShareDay();
   const { data: sessions, status, error, refetch } = useSavedSessions();
   const [metric, selectMetric] = useState<TrendMetric>('verticalM');
   const [selectedStartYear, selectSeason] = useState<number>();
 
-  const seasons = useMemo(
-    () => groupDaysIntoSeasons(groupSessionsIntoDays(sessions ?? [])),
-    [sessions],
-  );
+  const days = useMemo(() => groupSessionsIntoDays(sessions ?? []), [sessions]);
+  const seasons = useMemo(() => groupDaysIntoSeasons(days), [days]);
   const records = useMemo(() => findPersonalRecords(sessions ?? []), [sessions]);
   const seasonIndex = Math.max(
     0,
     seasons.findIndex(({ startYear }) => startYear === selectedStartYear),
   );
 
-  function shareRecord({ metric: recordMetric, localDate, resortName }: PersonalRecord): void {
-    if (!user || !sessions) return;
-    const stats = mergeStats(
-      sessions
-        .filter((session) => session.localDate === localDate && !session.isSuspect)
-        .map((session) => session.stats),
-    );
-    journal.getDayOutline(user.id, localDate).then(
-      (outline) =>
-        navigation.navigate('Share', { localDate, resortName, stats, outline, recordMetric }),
-      () => showToast(t('common.errors.unknown'), 'error'),
-    );
+  function shareRecord(record: PersonalRecord): void {
+    const day = days.find(({ localDate }) => localDate === record.localDate);
+    if (day) shareDay(day, record.metric);
   }
 
   return {
