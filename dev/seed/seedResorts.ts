@@ -3,7 +3,9 @@ import { importOpenSkiData } from '@traccia/api/src/resortImport/importOpenSkiDa
 import { replaceTrailMap } from '@traccia/api/src/resorts/featureRepository';
 import { insertResort, type NewResort } from '@traccia/api/src/resorts/repository';
 import { sql } from 'kysely';
-import { getSampleTrailMap, SAMPLE_RESORTS } from '../sampleData/resorts';
+import { getSampleLayout, SAMPLE_RESORTS } from '../sampleData/resorts';
+import { drawTrailMap } from '../sampleData/resorts/drawTrailMap';
+import type { ResortLayout } from '../sampleData/resorts/types';
 import type { SeedContext } from './SeedContext';
 
 /** Shows every empty state: it has no trail map, reports, cameras or rentals. */
@@ -19,13 +21,13 @@ const EMPTY_RESORT: Omit<NewResort, 'updatedAt'> = {
   timeZone: 'Europe/Rome',
 };
 
-export async function insertSampleResort(
+export async function insertResortLayout(
   db: Database,
-  resortId: string,
+  layout: ResortLayout,
   updatedAt: Date,
 ): Promise<void> {
-  const trailMap = getSampleTrailMap(resortId);
-  const { stations, lifts, slopes, ...resort } = SAMPLE_RESORTS.find(({ id }) => id === resortId)!;
+  const trailMap = drawTrailMap(layout);
+  const { stations, lifts, slopes, ...resort } = layout;
   const altitudesM = Object.values(stations).map(([, , altM]) => altM);
   await db.transaction().execute(async (transaction) => {
     await insertResort(transaction, {
@@ -36,8 +38,12 @@ export async function insertSampleResort(
       timeZone: trailMap.timeZone,
       updatedAt,
     });
-    await replaceTrailMap(transaction, resortId, trailMap);
+    await replaceTrailMap(transaction, resort.id, trailMap);
   });
+}
+
+export function insertSampleResort(db: Database, resortId: string, updatedAt: Date): Promise<void> {
+  return insertResortLayout(db, getSampleLayout(resortId), updatedAt);
 }
 
 /** An export has no avalanche regions, so each resort gets its sample's, or one of its own. */

@@ -55,7 +55,7 @@ test('admin lists and forms', async ({ admin }) => {
   }
 
   await admin.openPage('Rental shops');
-  await admin.page.getByRole('cell').first().click();
+  await admin.page.getByText('Officina Neve').first().click();
   await admin.page.getByRole('group', { name: 'offer 2', exact: true }).scrollIntoViewIfNeeded();
   await capture(admin, 'rental-shops-offers');
 
@@ -67,9 +67,11 @@ test('admin lists and forms', async ({ admin }) => {
 test('admin statuses', async ({ admin }) => {
   await admin.signIn();
   await admin.openPage('Lifts');
+  await admin.selectOption('Resort', 'Abetone');
   await capture(admin, 'lifts-no-trail-map');
 
   await admin.selectOption('Resort', 'Courmayeur');
+  await expect(admin.getRow('Gabba')).toBeVisible();
   await admin.getRow('Gabba').getByRole('checkbox').check();
   await admin.getRow('Youla').getByRole('checkbox').check();
   await capture(admin, 'lifts');

@@ -4,7 +4,7 @@ const MINUTE_MS = 60_000;
 
 export function formatAge(at: string, t: number): string {
   if (t - Date.parse(at) < MINUTE_MS) return 'just now';
-  return formatDistanceStrict(at, t, { addSuffix: true });
+  return formatDistanceStrict(at, t, { addSuffix: true }).replace(/minutes?/, 'min');
 }
 
 /** In the browser's time zone. */

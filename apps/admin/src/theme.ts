@@ -9,6 +9,7 @@ const DARK_COLORS = {
   onSurface: '#F4F7FA',
   onSurfaceVariant: '#98A3B0',
   primary: '#55B1FF',
+  primaryHover: '#82C5FF',
   onPrimary: '#04121F',
   primaryContainer: '#15273A',
   success: '#3FD07A',
@@ -24,6 +25,7 @@ const LIGHT_COLORS: typeof DARK_COLORS = {
   onSurface: '#0F1720',
   onSurfaceVariant: '#566372',
   primary: '#0A62BA',
+  primaryHover: '#084F97',
   onPrimary: '#FFFFFF',
   primaryContainer: '#E1EFFC',
   success: '#0F6B3E',
@@ -56,7 +58,11 @@ function createTheme(mode: 'dark' | 'light', colors: typeof DARK_COLORS): RaThem
     margin: 'dense',
     fullWidth: true,
   } as const;
-  const primary = { main: colors.primary, contrastText: colors.onPrimary };
+  const primary = {
+    main: colors.primary,
+    dark: colors.primaryHover,
+    contrastText: colors.onPrimary,
+  };
 
   return {
     palette: {
@@ -66,7 +72,7 @@ function createTheme(mode: 'dark' | 'light', colors: typeof DARK_COLORS): RaThem
       info: primary,
       success: { main: colors.success },
       warning: { main: colors.warning },
-      error: { main: colors.error },
+      error: { main: colors.error, dark: colors.error },
       background: { default: colors.background, paper: colors.surface },
       text: { primary: colors.onSurface, secondary: colors.onSurfaceVariant },
       divider: colors.outline,
@@ -115,11 +121,6 @@ function createTheme(mode: 'dark' | 'light', colors: typeof DARK_COLORS): RaThem
       MuiSnackbarContent: {
         styleOverrides: {
           root: { backgroundColor: colors.surfaceVariant, color: colors.onSurface },
-        },
-      },
-      RaBulkActionsToolbar: {
-        styleOverrides: {
-          root: { '& .RaBulkActionsToolbar-toolbar': { color: colors.onSurface } },
         },
       },
     },

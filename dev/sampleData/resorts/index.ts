@@ -20,9 +20,13 @@ export const SAMPLE_RESORTS: readonly ResortLayout[] = [
   ZONCOLAN,
 ];
 
-/** Every lift and slope is open. Ids read `kronplatz-lift-korer` and `kronplatz-slope-sonne`. */
-export function getSampleTrailMap(resortId: string): TrailMap {
+export function getSampleLayout(resortId: string): ResortLayout {
   const layout = SAMPLE_RESORTS.find(({ id }) => id === resortId);
   if (!layout) throw new Error(`No sample resort has the id "${resortId}"`);
-  return drawTrailMap(layout);
+  return layout;
+}
+
+/** Every lift and slope is open. Ids read `kronplatz-lift-korer` and `kronplatz-slope-sonne`. */
+export function getSampleTrailMap(resortId: string): TrailMap {
+  return drawTrailMap(getSampleLayout(resortId));
 }

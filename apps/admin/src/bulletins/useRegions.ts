@@ -1,7 +1,10 @@
 import type { ResortInput } from '@traccia/domain/operators';
 import { useGetList } from 'react-admin';
 
-const ALL_RESORTS = { pagination: { page: 1, perPage: Number.MAX_SAFE_INTEGER } };
+const ALL_RESORTS = {
+  pagination: { page: 1, perPage: Number.MAX_SAFE_INTEGER },
+  sort: { field: 'name', order: 'ASC' },
+} as const;
 
 /** The names of the resorts in each avalanche region that has any. */
 export function useRegions(): Map<string, string[]> {

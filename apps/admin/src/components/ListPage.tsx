@@ -14,7 +14,10 @@ import { PageHeader } from './PageHeader';
 
 const PAGE_SIZE = 100;
 
-interface ListPageProps extends Pick<ListBaseProps, 'resource' | 'sort' | 'filterDefaultValues'> {
+interface ListPageProps extends Pick<
+  ListBaseProps,
+  'resource' | 'perPage' | 'sort' | 'filterDefaultValues'
+> {
   title: string;
   description: string;
   emptyMessage: string;
@@ -53,7 +56,7 @@ function CreateButton({ label }: { label: string }): ReactElement {
 }
 
 function ListContent(props: Pick<ListPageProps, 'emptyMessage' | 'children'>): ReactElement {
-  const { error, refetch, total, filterValues } = useListContext();
+  const { error, refetch, total, perPage, filterValues } = useListContext();
   if (error) return <ErrorState error={error} onRetry={refetch} />;
   if (total === undefined) return <ListSkeleton />;
   if (total === 0) {
@@ -63,7 +66,7 @@ function ListContent(props: Pick<ListPageProps, 'emptyMessage' | 'children'>): R
   return (
     <>
       <Box overflow="auto">{props.children}</Box>
-      {total > PAGE_SIZE && <Pagination rowsPerPageOptions={[]} />}
+      {total > perPage && <Pagination rowsPerPageOptions={[]} />}
     </>
   );
 }
@@ -92,7 +95,7 @@ export function ListPage(props: ListPageProps): ReactElement {
         }
       />
       {filters && <FilterForm filters={filters} />}
-      <Card sx={{ mt: 2 }}>
+      <Card sx={{ mt: 2, mb: 9 }}>
         <ListContent emptyMessage={emptyMessage}>{children}</ListContent>
       </Card>
     </ListBase>

@@ -10,15 +10,15 @@ interface ScopedListPageProps extends ComponentProps<typeof ListPage> {
   source: ParentSource;
 }
 
-/** A list that always shows the records of one resort or season, at first of the first one. */
+/** A list that always shows the records of one resort or season. */
 export function ScopedListPage({
   source,
   filters = [],
   ...props
 }: ScopedListPageProps): ReactElement {
-  const { resource, sort, noun } = PARENTS[source];
+  const { resource, defaultSort, noun } = PARENTS[source];
   const { data, error, refetch } = useGetList(resource, {
-    sort,
+    sort: defaultSort,
     pagination: { page: 1, perPage: 1 },
   });
 

@@ -13,9 +13,16 @@ export function createChoices(labels: Record<string, string>): { id: string; nam
   return Object.entries(labels).map(([id, name]) => ({ id, name }));
 }
 
-/** A select that has no empty choice. */
+/** A select without an empty choice. Forms mark optional fields, so it has no asterisk. */
 export function ChoiceInput(props: SelectInputProps): ReactElement {
-  return <SelectInput isRequired helperText={false} sx={{ minWidth: 0 }} {...props} />;
+  return (
+    <SelectInput
+      isRequired
+      helperText={false}
+      sx={{ minWidth: 0, '& :is(label, legend) [aria-hidden]': { display: 'none' } }}
+      {...props}
+    />
+  );
 }
 
 function parseLocalTime(value: string): string | null {

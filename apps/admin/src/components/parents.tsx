@@ -1,19 +1,24 @@
 import type { ReactElement } from 'react';
 import { AutocompleteInput, ReferenceField, ReferenceInput, SearchInput } from 'react-admin';
 
-/** The records that others belong to, by the name of the field that refers to them. */
+/**
+ * The records that others belong to, by the name of the field that refers to them. `sort` orders
+ * the choices, and the first record by `defaultSort` is the one that a scoped list opens with.
+ */
 export const PARENTS = {
   resortId: {
     resource: 'resorts',
     noun: 'resort',
     label: 'Resort',
     sort: { field: 'name', order: 'ASC' },
+    defaultSort: { field: 'hasTrailMap', order: 'DESC' },
   },
   seasonId: {
     resource: 'seasons',
     noun: 'season',
     label: 'Season',
     sort: { field: 'startsAt', order: 'DESC' },
+    defaultSort: { field: 'startsAt', order: 'DESC' },
   },
 } as const;
 export type ParentSource = keyof typeof PARENTS;

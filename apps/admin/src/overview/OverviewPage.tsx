@@ -1,4 +1,5 @@
-import { Box, Typography } from '@mui/material';
+import CheckIcon from '@mui/icons-material/CheckRounded';
+import { Box, Stack, Typography } from '@mui/material';
 import type { ContentState, ResortOverview } from '@traccia/domain/operators';
 import type { ReactElement } from 'react';
 import { DataTable, LinkBase, useListContext, useRecordContext } from 'react-admin';
@@ -8,6 +9,9 @@ import { ListPage } from '../components/ListPage';
 import { SEARCH_FILTER } from '../components/parents';
 import { TitleCell } from '../components/TitleCell';
 import { formatAge } from '../format';
+
+/** The summary counts the resorts of one page. */
+const MAX_RESORT_COUNT = 1000;
 
 /** `resource` is the page where an operator can fix the content. */
 const COLUMNS = [
@@ -20,31 +24,48 @@ const COLUMNS = [
 ] as const;
 type Column = (typeof COLUMNS)[number];
 
-function StateBadge({ kind, state }: { kind: Column['kind']; state: ContentState }): ReactElement {
+function ProblemBadge({
+  kind,
+  state,
+}: {
+  kind: Column['kind'];
+  state: ContentState;
+}): ReactElement {
   if (state.status === 'missing') return <Badge tone="error" label="Missing" />;
-  if (state.status === 'current') {
-    return <Badge tone="success" label={kind === 'bulletin' ? 'Valid' : 'Current'} />;
-  }
   if (state.at === null) return <Badge tone="warning" label="Incomplete" />;
   return <Badge tone="warning" label={kind === 'bulletin' ? 'Expired' : 'Stale'} />;
 }
 
+/** Current content is muted, so that what needs work stands out. */
 function StateCell({ column: { kind, resource } }: { column: Column }): ReactElement {
   const resort = useRecordContext<ResortOverview>()!;
   const t = useServerTime();
   const state = resort[kind];
   const filter = JSON.stringify(kind === 'weather' ? {} : { resortId: resort.id });
-  const isAgeShown = state.at !== null && (kind !== 'bulletin' || state.status === 'stale');
+  const age = state.at && formatAge(state.at, t);
   return (
     <Box
       component={LinkBase}
       to={`/${resource}?${new URLSearchParams({ filter })}`}
-      sx={{ display: 'block', textDecoration: 'none', whiteSpace: 'nowrap' }}
+      sx={{
+        display: 'block',
+        typography: 'caption',
+        color: 'text.secondary',
+        textDecoration: 'none',
+        whiteSpace: 'nowrap',
+      }}
     >
-      <StateBadge kind={kind} state={state} />
-      <Typography component="div" variant="caption" color="text.secondary" mt={0.5} minHeight={22}>
-        {isAgeShown && formatAge(state.at!, t)}
-      </Typography>
+      {state.status === 'current' ? (
+        <Stack direction="row" alignItems="center" gap={0.5}>
+          <CheckIcon color="success" fontSize="small" titleAccess="Current" />
+          {kind === 'bulletin' ? 'valid' : age}
+        </Stack>
+      ) : (
+        <>
+          <ProblemBadge kind={kind} state={state} />
+          <div>{age}</div>
+        </>
+      )}
     </Box>
   );
 }
@@ -67,6 +88,7 @@ export function OverviewPage(): ReactElement {
   return (
     <ListPage
       resource="overview"
+      perPage={MAX_RESORT_COUNT}
       title="Overview"
       description="What skiers see at each resort now. Select a status to fix it."
       emptyMessage="There is no resort yet. Add one under Resorts, or import an OpenSkiData export on the server."

@@ -1,4 +1,4 @@
-import { Button, ToggleButton, ToggleButtonGroup } from '@mui/material';
+import { Button, Paper, Stack, ToggleButton, ToggleButtonGroup, Typography } from '@mui/material';
 import type { OperatorLift } from '@traccia/domain/operators';
 import type { ReactElement } from 'react';
 import {
@@ -61,16 +61,37 @@ export function StatusToggle(): ReactElement {
   );
 }
 
-export function BulkStatusButtons(): ReactElement {
+/** Floats above the page, so that it stays in reach in a long list. */
+export function BulkStatusBar(): ReactElement | null {
   const { selectedIds, onUnselectItems } = useListContext();
   const setStatus = useSetStatus(onUnselectItems);
+  if (selectedIds.length === 0) return null;
   return (
-    <>
-      {STATUSES.map(({ open, label }) => (
-        <Button key={label} onClick={() => setStatus(selectedIds, open)}>
-          Mark {label.toLowerCase()}
-        </Button>
-      ))}
-    </>
+    <Paper
+      role="toolbar"
+      aria-label="Selected rows"
+      elevation={8}
+      sx={{
+        position: 'fixed',
+        zIndex: 3,
+        right: 32,
+        bottom: 24,
+        ml: 4,
+        bgcolor: 'action.selected',
+        borderColor: 'primary.main',
+      }}
+    >
+      <Stack direction="row" flexWrap="wrap" alignItems="center" gap={1} p={1.5}>
+        <Typography fontWeight={600} px={1}>
+          {selectedIds.length} selected
+        </Typography>
+        {STATUSES.map(({ open, label }) => (
+          <Button key={label} variant="contained" onClick={() => setStatus(selectedIds, open)}>
+            Mark {label.toLowerCase()}
+          </Button>
+        ))}
+        <Button onClick={() => onUnselectItems()}>Cancel</Button>
+      </Stack>
+    </Paper>
   );
 }

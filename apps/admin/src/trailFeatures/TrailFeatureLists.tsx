@@ -1,6 +1,6 @@
 import { Box, Stack } from '@mui/material';
 import type { OperatorLift, OperatorSlope } from '@traccia/domain/operators';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { DataTable, useListContext } from 'react-admin';
 import { SEARCH_FILTER } from '../components/parents';
 import { ReportAge } from '../components/ReportAge';
@@ -9,17 +9,18 @@ import { TitleCell } from '../components/TitleCell';
 import { formatMeters } from '../format';
 import { SLOPE_COLORS } from '../theme';
 import { DIFFICULTY_LABELS, LIFT_TYPE_LABELS } from './labels';
-import { BulkStatusButtons, StatusToggle } from './StatusControls';
+import { BulkStatusBar, StatusToggle } from './StatusControls';
 
 const Column = DataTable.Col<OperatorLift | OperatorSlope>;
 
 function FeatureTable({ categoryColumn }: { categoryColumn: ReactNode }): ReactElement {
   const { filterValues, onUnselectItems } = useListContext();
   // A selection must not carry over to another resort, where it would be invisible.
-  useEffect(() => onUnselectItems(), [filterValues.resortId, onUnselectItems]);
+  const clearSelection = useEffectEvent(onUnselectItems);
+  useEffect(() => clearSelection(), [filterValues.resortId]);
 
   return (
-    <DataTable rowClick="edit" bulkActionButtons={<BulkStatusButtons />}>
+    <DataTable rowClick="edit" bulkActionsToolbar={<BulkStatusBar />}>
       <Column
         source="name"
         render={({ name, id }) => <TitleCell title={name ?? 'Unnamed'} detail={id} />}

@@ -1,4 +1,5 @@
 import { operatorResortSchema, resortInputSchema } from '@traccia/domain/operators';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { isUniqueViolation } from '../db/database';
 import type { AppDependencies } from '../dependencies';
@@ -11,7 +12,11 @@ export function registerOperatorResortRoutes(
   app: ApiInstance,
   { db, clock }: AppDependencies,
 ): void {
-  const resorts = db.selectFrom('resorts').select(operatorResortSchema.keyof().options);
+  const resorts = db
+    .selectFrom('resorts')
+    .select(['id', 'name', 'otherNames', 'country', 'valley', 'lat', 'lon', 'timeZone'])
+    .select(['baseAltM', 'summitAltM', 'avalancheRegionIds'])
+    .select(sql<boolean>`bounds is not null`.as('hasTrailMap'));
 
   registerResource(app, {
     path: '/resorts',

@@ -57,6 +57,7 @@ export const operatorResortSchema = resortFieldsSchema.extend({
   summitAltM: z.number().nullable(),
   timeZone: z.string(),
   avalancheRegionIds: z.array(z.string()),
+  hasTrailMap: z.boolean(),
 });
 
 export const liftInputSchema = z.object({ name: nameSchema.nullable(), type: liftTypeSchema });
