@@ -34,13 +34,14 @@ module.exports = {
       displayName: 'node',
       roots: ['<rootDir>/packages', '<rootDir>/apps/api', '<rootDir>/dev'],
       testMatch: ['**/*.test.ts'],
-      transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+      transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
       transformIgnorePatterns: [createIgnorePattern(ES_MODULE_PACKAGES)],
     },
     {
       displayName: 'mobile',
       rootDir: 'apps/mobile',
       preset: 'jest-expo',
+      transform: { '\\.mjs$': 'babel-jest' },
       setupFiles: [`${__dirname}/dev/testing/mobile/setUpJest.js`],
       testMatch: ['**/*.test.ts?(x)'],
       transformIgnorePatterns: [
