@@ -58,6 +58,7 @@ export function FriendsMap({ friends, initialFriendId }: FriendsMapProps): React
             <FriendMarker
               key={friend.id}
               friend={friend}
+              hasLabel
               isSelected={friend === selectedFriend}
               onPress={() => selectFriend(friend)}
             />

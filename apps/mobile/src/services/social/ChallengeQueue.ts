@@ -64,7 +64,12 @@ export class ChallengeQueue {
     try {
       const session = await this.journal.findSession(userId, request.sessionId);
       if (!session) return { status: 'rejected', code: 'session_not_found' };
-      if (!session.synced) return { status: 'queued' };
+      if (!session.synced) {
+        const isRefused = session.uploadState === 'rejected';
+        return isRefused
+          ? { status: 'rejected', code: 'session_ineligible' }
+          : { status: 'queued' };
+      }
       await api.send('PUT', `/challenges/${id}`, { body: request, userId });
     } catch (error) {
       const isRejected =
