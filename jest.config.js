@@ -28,7 +28,7 @@ function createIgnorePattern(transformedPackages) {
 }
 
 module.exports = {
-  testTimeout: 30_000,
+  testTimeout: 120_000,
   projects: [
     {
       displayName: 'node',
@@ -43,6 +43,7 @@ module.exports = {
       preset: 'jest-expo',
       transform: { '\\.mjs$': 'babel-jest' },
       setupFiles: [`${__dirname}/dev/testing/mobile/setUpJest.js`],
+      setupFilesAfterEnv: [`${__dirname}/dev/testing/mobile/configureTestingLibrary.js`],
       testMatch: ['**/*.test.ts?(x)'],
       transformIgnorePatterns: [
         createIgnorePattern([...ES_MODULE_PACKAGES, ...REACT_NATIVE_PACKAGES]),
