@@ -7,6 +7,7 @@ import { AddFriendScreen } from '../screens/AddFriendScreen';
 import { ChallengeScreen } from '../screens/ChallengeScreen';
 import { DayDetailScreen } from '../screens/DayDetailScreen';
 import { FriendsMapScreen } from '../screens/FriendsMapScreen';
+import { ImportGpxScreen } from '../screens/ImportGpxScreen';
 import { NewChallengeScreen } from '../screens/NewChallengeScreen';
 import { PinHistoryScreen } from '../screens/PinHistoryScreen';
 import { ProfileScreen } from '../screens/ProfileScreen';
@@ -15,6 +16,7 @@ import { RentalAdviceScreen } from '../screens/RentalAdviceScreen';
 import { RentalCounterScreen } from '../screens/RentalCounterScreen';
 import { RentalMapScreen } from '../screens/RentalMapScreen';
 import { RentalProfileScreen } from '../screens/RentalProfileScreen';
+import { ReplayScreen } from '../screens/ReplayScreen';
 import { ResortDetailScreen } from '../screens/ResortDetailScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SessionSummaryScreen } from '../screens/SessionSummaryScreen';
@@ -57,6 +59,12 @@ export function RootStack(): ReactElement {
           />
           <Stack.Screen name="Profile" component={ProfileScreen} />
           <Stack.Screen name="DayDetail" component={DayDetailScreen} />
+          <Stack.Screen
+            name="Replay"
+            component={ReplayScreen}
+            options={{ gestureEnabled: false }}
+          />
+          <Stack.Screen name="ImportGpx" component={ImportGpxScreen} />
           <Stack.Screen name="Trends" component={TrendsScreen} />
           <Stack.Screen name="Share" component={ShareScreen} />
           <Stack.Screen name="AddFriend" component={AddFriendScreen} />

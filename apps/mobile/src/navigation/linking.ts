@@ -18,6 +18,8 @@ export const linkConfig: LinkingOptions<RootStackParamList>['config'] = {
     },
     ResortDetail: 'resorts/:resortId/:tab?',
     DayDetail: 'days/:localDate',
+    Replay: { path: 'days/:localDate/replay', parse: { runStartT: Number } },
+    ImportGpx: 'import',
     Trends: 'trends',
     Challenge: 'challenges/:challengeId',
     Settings: 'settings',

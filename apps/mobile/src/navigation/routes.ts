@@ -39,6 +39,9 @@ export type RootStackParamList = {
   TrimSession: undefined;
 
   DayDetail: { localDate: string };
+  /** Without `runStartT`, the whole day plays. */
+  Replay: { localDate: string; runStartT?: number };
+  ImportGpx: undefined;
   Trends: undefined;
   Share: Achievement;
 

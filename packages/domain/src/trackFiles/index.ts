@@ -1,5 +1,6 @@
 export { GpxParser, parseGpx } from './parseGpx';
-export { createRecording, parseTrackFile } from './parseTrackFile';
+export { parseTrackFile } from './parseTrackFile';
+export { createRecording, splitIntoRecordings } from './recordings';
 export { MAX_TRACK_FILE_BYTES, TrackFileError } from './trackFile';
 export type { TrackFile, TrackFileErrorCode } from './trackFile';
 export { writeGpx } from './writeGpx';

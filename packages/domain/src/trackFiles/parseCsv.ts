@@ -30,7 +30,7 @@ function findDelimiter(text: string): string {
   );
   if (!delimiter) {
     throw new TrackFileError(
-      'missing_column',
+      'unknown_format',
       `The file is neither GPX nor UTF-8 CSV with the header ${COLUMNS.join(',')}`,
     );
   }

@@ -33,7 +33,7 @@ export class GpxParser {
   }
 
   end(): TrackFile {
-    if (!this.hasRoot) throw new TrackFileError('not_gpx', 'The file has no <gpx> element');
+    if (!this.hasRoot) throw new TrackFileError('unknown_format', 'The file has no <gpx> element');
     if (!this.isRootClosed) {
       throw new TrackFileError('incomplete_file', 'The GPX file ends before </gpx>');
     }
@@ -46,7 +46,10 @@ export class GpxParser {
 
   private openElement(name: string, attributes: PointFields): void {
     if (!this.hasRoot && name !== 'gpx') {
-      throw new TrackFileError('not_gpx', `The root element must be <gpx>, received <${name}>`);
+      throw new TrackFileError(
+        'unknown_format',
+        `The root element must be <gpx>, received <${name}>`,
+      );
     }
     this.hasRoot = true;
     this.text = '';

@@ -1,4 +1,3 @@
-import type { Recording } from '../tracking';
 import { parseCsv } from './parseCsv';
 import { parseGpx } from './parseGpx';
 import { TrackFileError, type TrackFile } from './trackFile';
@@ -8,9 +7,4 @@ export function parseTrackFile(text: string): TrackFile {
   const content = text.trimStart();
   if (content === '') throw new TrackFileError('no_points', 'The file is empty');
   return content.startsWith('<') ? parseGpx(content) : parseCsv(text);
-}
-
-/** A recording from the first point of `file` to its last. */
-export function createRecording({ points, pauses }: TrackFile): Recording {
-  return { startT: points[0]!.t, endT: points.at(-1)!.t, points, pauses, trim: null };
 }

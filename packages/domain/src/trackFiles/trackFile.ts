@@ -10,7 +10,7 @@ export interface TrackFile {
 }
 
 export type TrackFileErrorCode =
-  'not_gpx' | 'incomplete_file' | 'missing_column' | 'invalid_value' | 'no_points' | 'no_times';
+  'unknown_format' | 'incomplete_file' | 'invalid_value' | 'no_points' | 'no_times';
 
 export class TrackFileError extends Error {
   override readonly name = 'TrackFileError';

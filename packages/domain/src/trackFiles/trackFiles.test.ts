@@ -1,5 +1,5 @@
 import type { Recording, TrackPoint } from '../tracking';
-import { GpxParser, parseGpx, parseTrackFile, writeGpx } from '.';
+import { GpxParser, parseGpx, parseTrackFile, splitIntoRecordings, writeGpx } from '.';
 
 const T = Date.parse('2027-01-10T09:00:00Z');
 const POINT: TrackPoint = { t: T, lat: 46.5, lon: 11.8, altM: 1500.5, accuracyM: 4, speedMs: 9.25 };
@@ -82,8 +82,8 @@ describe('GPX', () => {
     ['no_times', createGpx('<ele>1500</ele>')],
     ['no_times', '<gpx><rte><rtept lat="46.5" lon="11.8"/></rte></gpx>'],
     ['no_points', '<gpx></gpx>'],
-    ['not_gpx', '<kml></kml>'],
-    ['not_gpx', 'plain text'],
+    ['unknown_format', '<kml></kml>'],
+    ['unknown_format', 'plain text'],
     ['incomplete_file', createGpx(TIME).slice(0, -10)],
     ['invalid_value', createGpx('<time>noon</time>')],
   ])('fails with %s for %s', (code, text) => {
@@ -122,5 +122,30 @@ describe('writeGpx', () => {
 
   it('escapes the name', () => {
     expect(writeGpx('Ski & <Sun>', [recording])).toContain('<name>Ski &#38; &#60;Sun&#62;</name>');
+  });
+});
+
+describe('splitIntoRecordings', () => {
+  const HOUR_MS = 3_600_000;
+  const points = [0, 2, 24, 25].map((hours) => ({ ...POINT, t: T + hours * HOUR_MS }));
+
+  it('splits at a night and not at a lunch', () => {
+    const recordings = splitIntoRecordings({ points, pauses: [] });
+
+    expect(recordings.map((recording) => recording.points)).toEqual([
+      points.slice(0, 2),
+      points.slice(2),
+    ]);
+  });
+
+  it('gives each recording the part of a pause that lies within it', () => {
+    const pauses = [{ startT: T + HOUR_MS, endT: T + 3 * HOUR_MS }];
+
+    const recordings = splitIntoRecordings({ points, pauses });
+
+    expect(recordings.map((recording) => recording.pauses)).toEqual([
+      [{ startT: T + HOUR_MS, endT: T + 2 * HOUR_MS }],
+      [],
+    ]);
   });
 });

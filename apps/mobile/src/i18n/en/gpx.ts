@@ -1,1 +1,32 @@
-export const gpx = {};
+export const gpx = {
+  title: 'Import days',
+  introTitle: 'Bring your past seasons',
+  introMessage:
+    'Export your days as GPX from Slopes, Ski Tracks, Strava or your watch, then choose the files here. They count in your journal and trends, but earn no pins.',
+  choose: 'Choose GPX files',
+  chooseMore: 'More files',
+  done: 'Done',
+  progress: 'Importing file {{number}} of {{total}}',
+  added_one: '{{count}} day added',
+  added_other: '{{count}} days added',
+  nothingAdded: 'No day was added',
+  noPins: 'Imported days earn no pins and count for no challenge.',
+  imported_one: '{{date}} · {{count}} run · {{vertical}}',
+  imported_other: '{{date}} · {{count}} runs · {{vertical}}',
+  duplicate: 'Already in your journal, on {{date}}',
+  failures: {
+    unknown_format: 'This is not a GPX file. Export the day again and choose GPX.',
+    incomplete_file: 'This file is cut short. Download or export it again.',
+    invalid_value: 'This file has a position or a time that cannot be read. Export it again.',
+    no_points: 'This file has no track.',
+    no_times: 'This track has no times, so it is a planned route. Export the recorded activity.',
+    too_large: 'This file is larger than 50 MB. Export one day per file.',
+    too_many_points: 'This track has more than 200,000 points. Export one day per file.',
+    no_skiing: 'No run or lift was found in this track. It needs altitudes and a descent.',
+    unreadable: 'This file could not be opened. Save it to your phone and try again.',
+    not_saved: 'This day could not be saved. Free some space and try again.',
+  },
+  pickFailed: 'Your files could not be opened. Try again.',
+  exportFailed: 'The GPX file could not be shared. Try again.',
+  exportIncomplete: 'This day’s track is not on your phone yet. Go online and try again.',
+};

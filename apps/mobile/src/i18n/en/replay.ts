@@ -1,1 +1,18 @@
-export const replay = {};
+export const replay = {
+  title: 'Replay',
+  play: 'Play',
+  pause: 'Pause',
+  restart: 'Play again',
+  rate: 'Playback speed',
+  time: 'Time',
+  position: 'Position in the replay',
+  graph: 'Speed over the replay, up to {{speed}}',
+  marker: 'Your position in the replay',
+  betweenRuns: 'On the move',
+  choose: 'Choose what to replay',
+  wholeDay: 'Whole day',
+  wholeDayHint: 'Queues, breaks and drives are skipped',
+  emptyTitle: 'Nothing to replay',
+  noMovement: 'No skiing, lift ride or walk was recorded on this day.',
+  missingDay: 'This day is no longer in your journal.',
+};

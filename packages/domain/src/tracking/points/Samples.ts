@@ -13,6 +13,7 @@ export const LOOKAHEAD_MS = MAX_POINT_INTERVAL_MS;
 const MAX_PAUSE_STEP_M = 100;
 const MAX_JUMP_STEP_M = 1000;
 const MAX_STEP_M = 6000;
+const MIN_MOVING_SPEED_KMH = MIN_MOVING_SPEED_MS * 3.6;
 
 /** No speed is held across a `gap`. The route across a `break` is unknown: no run or ride spans it. */
 type StepKind = 'continuous' | 'gap' | 'break';
@@ -57,6 +58,20 @@ export class Samples {
       maxSpeedKmh = Math.max(maxSpeedKmh, speedKmh);
     }
     return maxSpeedKmh;
+  }
+
+  /** The time of the last point at rest from `start` to before `end`, or of `start` without one. */
+  findDepartureTime(start: number, end: number): number {
+    let index = end - 1;
+    while (index > start && this.speedsKmh[index]! >= MIN_MOVING_SPEED_KMH) index--;
+    return this.kept.times[index]!;
+  }
+
+  /** The time of the first point at rest from after `start` to `end`, or of `end` without one. */
+  findArrivalTime(start: number, end: number): number {
+    let index = start + 1;
+    while (index < end && this.speedsKmh[index]! >= MIN_MOVING_SPEED_KMH) index++;
+    return this.kept.times[index]!;
   }
 
   createRoute(): RoutePoint[] {

@@ -79,6 +79,15 @@ describe('runs', () => {
     expect(analyzePoints(route.points).stats.skiDistanceM).toBeLessThanOrEqual(500);
   });
 
+  it('starts with the first movement after a wait above a steep slope', () => {
+    const route = startRoute().wait(90).moveBy(0, 500, { gainM: -300, speedMs: 10 });
+
+    expect(analyzePoints(route.points).segments).toMatchObject([
+      { type: 'idle' },
+      { type: 'run', startT: START_T + 90_000 },
+    ]);
+  });
+
   it('ends before the walk at the bottom', () => {
     const route = startRoute().moveBy(0, 500, DESCENT).moveBy(300, 0, { speedMs: 1.2 });
 
