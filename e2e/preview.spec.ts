@@ -25,3 +25,14 @@ test('a wide window shows the app in a phone-sized frame beside the panel', asyn
     height: 844,
   });
 });
+
+test('the control panel explains a track file that it cannot read', async ({ phone }) => {
+  await phone.launch();
+  await phone.pressButton('Control panel');
+
+  await phone.page
+    .getByLabel('CSV or GPX file')
+    .setInputFiles({ name: 'day.csv', mimeType: 'text/csv', buffer: Buffer.from('a,b\n1,2') });
+
+  await expect(phone.page.getByRole('alert')).toContainText('TrackFileError');
+});

@@ -29,6 +29,10 @@ test('a skier starts, pauses, resumes and stops from the watch', async ({ phone 
   await expect(watch).toContainText('Stop recording?');
   await watch.getByRole('button', { name: 'Stop' }).click();
   await expect(watch).toContainText('Save it on your phone.');
+
+  await phone.pressButton('Control panel');
+  await phone.openTab('Track');
+  await expect(phone.page.getByRole('button', { name: /Review and save|Save day/ })).toBeVisible();
 });
 
 test('the watch sends a signed-out skier to the phone', async ({ phone }) => {

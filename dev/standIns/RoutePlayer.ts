@@ -13,6 +13,7 @@ export interface Route {
 }
 
 const TICK_INTERVAL_MS = 250;
+const MAX_TICK_DURATION_MS = 2000;
 const MAX_BATCH_SIZE = 600;
 
 /**
@@ -27,6 +28,7 @@ export class RoutePlayer {
 
   /** Added to each point's `t`. `null` until the next point that plays fixes it. */
   private offsetMs: number | null = null;
+  private lastTickTime = Date.now();
 
   constructor(
     private readonly location: FakeLocationProvider,
@@ -72,13 +74,16 @@ export class RoutePlayer {
   }
 
   private async runTick(): Promise<void> {
+    // A tick takes longer than its interval while the app is busy.
+    const elapsedMs = Math.min(Date.now() - this.lastTickTime, MAX_TICK_DURATION_MS);
+    this.lastTickTime = Date.now();
     if (!this.isPlaying) return;
     if (!this.location.isTracking) {
       this.offsetMs = null;
       return;
     }
-    // The clock advances by one interval on its own.
-    await this.playUntil(this.clock.getTime() + TICK_INTERVAL_MS * (this.speedFactor - 1));
+    // The clock advances by `elapsedMs` on its own.
+    await this.playUntil(this.clock.getTime() + elapsedMs * (this.speedFactor - 1));
   }
 
   private async playUntil(time: number): Promise<void> {

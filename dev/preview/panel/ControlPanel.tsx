@@ -45,11 +45,13 @@ export function ControlPanel({ preview }: { preview: Preview }): ReactElement {
           Traccia <span>preview</span>
         </h1>
         {errorMessage && <p role="alert">{errorMessage}</p>}
-        <AccountSection {...sectionProps} />
-        <RouteSection {...sectionProps} />
-        <PhoneSection {...sectionProps} />
-        <WatchSection {...sectionProps} />
-        <ReceivedSection {...sectionProps} />
+        <div className="panel-sections">
+          <AccountSection {...sectionProps} />
+          <RouteSection {...sectionProps} />
+          <PhoneSection {...sectionProps} />
+          <WatchSection {...sectionProps} />
+          <ReceivedSection {...sectionProps} />
+        </div>
       </aside>
     </QueryClientProvider>
   );

@@ -17,7 +17,7 @@
 }
 
 .panel h1 {
-  margin: 0 4px;
+  margin: 0 4px 12px;
   font-size: 20px;
 }
 
@@ -27,6 +27,11 @@
   font-size: 11px;
   letter-spacing: 0.06em;
   text-transform: uppercase;
+}
+
+.panel-sections {
+  columns: 340px;
+  column-gap: 12px;
 }
 
 .panel h1 span,
@@ -41,7 +46,7 @@
 .panel p[role='alert'] {
   position: sticky;
   top: 0;
-  margin-top: 12px;
+  margin-bottom: 12px;
   padding: 12px;
   border-radius: 12px;
   background: #3a1a19;
@@ -52,11 +57,12 @@
   display: flex;
   flex-direction: column;
   gap: 8px;
-  margin-top: 12px;
+  margin-bottom: 12px;
   padding: 14px;
   border: 1px solid var(--outline);
   border-radius: 16px;
   background: var(--surface);
+  break-inside: avoid;
 }
 
 .panel .row {
@@ -75,11 +81,12 @@
 
 .panel .buttons {
   display: flex;
+  flex-wrap: wrap;
   gap: 6px;
 }
 
 .panel .buttons > * {
-  flex: 1;
+  flex: 1 0 72px;
   min-width: 0;
 }
 

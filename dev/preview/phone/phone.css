@@ -8,6 +8,12 @@ textarea:focus {
   outline: none;
 }
 
+/* The backdrop that the system bars blend with. */
+#root {
+  isolation: isolate;
+  background: #0e1114;
+}
+
 .system-bar {
   position: fixed;
   z-index: 100000;
@@ -48,10 +54,6 @@ textarea:focus {
   text-align: center;
 }
 
-body:has(.launch-message, .desktop) {
-  background: #0e1114;
-}
-
 .desktop {
   display: flex;
   flex: 1;
@@ -76,7 +78,13 @@ body:has(.launch-message, .desktop) {
 
 .desktop .panel {
   width: 380px;
-  height: min(864px, 100vh - 32px);
+  max-height: calc(100vh - 32px);
   border: 1px solid var(--outline);
   border-radius: 24px;
+}
+
+@media (min-width: 1240px) {
+  .desktop .panel {
+    width: 750px;
+  }
 }
