@@ -30,7 +30,8 @@ export const LiftMarkers = memo(function LiftMarkers({
 
   return (
     <>
-      {layOutLiftMarkers(lifts, visibleBounds, width).map(({ lift, point, hasLabel }) => {
+      {layOutLiftMarkers(lifts, visibleBounds, width).map(({ lift, point, label }) => {
+        const hasLabel = label !== null;
         const status = getFeatureStatus(lift);
         return (
           <Marker
@@ -50,7 +51,7 @@ export const LiftMarkers = memo(function LiftMarkers({
                   allowFontScaling={false}
                   style={styles.label}
                 >
-                  {lift.name}
+                  {label}
                 </Text>
               )}
             </View>

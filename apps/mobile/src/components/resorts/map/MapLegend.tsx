@@ -39,6 +39,8 @@ export function MapLegend({
             </Text>
           </Row>
         ))}
+      </Row>
+      <Row isWrapping style={styles.entries}>
         {STATUSES.filter((status) => lifts.some((lift) => getFeatureStatus(lift) === status)).map(
           (status) => (
             <Row key={status} gap="xs">
@@ -47,12 +49,16 @@ export function MapLegend({
             </Row>
           ),
         )}
-      </Row>
-      <Row gap="xs">
-        {isOutdated && <Icon name="cloud-offline-outline" size={16} color="warning" />}
-        <Text variant="secondary" color={isOutdated ? 'warning' : undefined} style={styles.status}>
-          {isOutdated ? `${t('resorts.map.savedCopy')} · ${statusText}` : statusText}
-        </Text>
+        <Row gap="xs" style={styles.status}>
+          {isOutdated && <Icon name="cloud-offline-outline" size={16} color="warning" />}
+          <Text
+            variant="secondary"
+            color={isOutdated ? 'warning' : undefined}
+            style={styles.status}
+          >
+            {isOutdated ? `${t('resorts.map.savedCopy')} · ${statusText}` : statusText}
+          </Text>
+        </Row>
       </Row>
     </View>
   );

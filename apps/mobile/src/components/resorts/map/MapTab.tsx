@@ -1,5 +1,4 @@
 import { isReportStale } from '@traccia/domain/conditions';
-import { calculateBounds } from '@traccia/domain/geo';
 import type { Resort } from '@traccia/domain/resorts';
 import type { TrailMap } from '@traccia/domain/trailMaps';
 import { useMemo, type ReactElement } from 'react';
@@ -7,6 +6,7 @@ import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { usePublicResource } from '../../../hooks/usePublicResource';
 import { getTrailMapResource } from '../../../services/resorts/resources';
 import { MissingContent, PendingContent, TabContent } from '../ResortContent';
+import { calculateMapBounds } from './calculateMapBounds';
 import { ResortMap } from './ResortMap';
 
 function clearStatuses(trailMap: TrailMap): TrailMap {
@@ -29,12 +29,7 @@ export function MapTab({ resort }: { resort: Resort }): ReactElement {
     () => (receivedMap && isStatusStale ? clearStatuses(receivedMap) : receivedMap),
     [receivedMap, isStatusStale],
   );
-  const bounds = useMemo(
-    () =>
-      trailMap &&
-      calculateBounds([...trailMap.lifts, ...trailMap.slopes].flatMap(({ geometry }) => geometry)),
-    [trailMap],
-  );
+  const bounds = useMemo(() => trailMap && calculateMapBounds(trailMap), [trailMap]);
 
   if (trailMap && bounds)
     return <ResortMap trailMap={trailMap} bounds={bounds} isOutdated={resource.isOutdated} />;

@@ -1,4 +1,3 @@
-import type { GeoBounds } from '@traccia/domain/geo';
 import { countLifts } from '@traccia/domain/resorts';
 import type { TrailMap } from '@traccia/domain/trailMaps';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -13,6 +12,7 @@ import { MapAttribution } from '../../map/MapAttribution';
 import { PositionMarker } from '../../map/PositionMarker';
 import { TrailMapLayer } from '../../map/TrailMapLayer';
 import { FloatingPill, IconButton, Row } from '../../ui';
+import type { MapBounds } from './calculateMapBounds';
 import { FeatureDetails } from './FeatureDetails';
 import { FeatureListSheet } from './FeatureListSheet';
 import { LiftMarkers } from './LiftMarkers';
@@ -27,7 +27,7 @@ const MAP_PADDING = {
 
 interface ResortMapProps {
   trailMap: TrailMap;
-  bounds: GeoBounds;
+  bounds: MapBounds;
   isOutdated: boolean;
 }
 
@@ -38,7 +38,7 @@ export function ResortMap({ trailMap, bounds, isOutdated }: ResortMapProps): Rea
   const { View: MapView, Line } = useServices().platform.map;
   const { mapRef, position, selectedFeature, selectFeature, showFeature, showPosition } =
     useResortMap(trailMap);
-  const [visibleBounds, setVisibleBounds] = useState(bounds);
+  const [visibleBounds, setVisibleBounds] = useState(bounds.core);
   const [isListOpen, setIsListOpen] = useState(false);
   const trailMaps = useMemo(() => [trailMap], [trailMap]);
 
@@ -50,7 +50,7 @@ export function ResortMap({ trailMap, bounds, isOutdated }: ResortMapProps): Rea
       <View style={styles.fill}>
         <MapView
           ref={mapRef}
-          initialBounds={bounds}
+          initialBounds={bounds.core}
           padding={MAP_PADDING}
           accessibilityLabel={t('resorts.map.label', { name: trailMap.resortName })}
           onPress={() => selectFeature(null)}
@@ -105,7 +105,7 @@ export function ResortMap({ trailMap, bounds, isOutdated }: ResortMapProps): Rea
               variant="floating"
               icon="scan"
               label={t('resorts.map.showWhole')}
-              onPress={() => mapRef.current?.fitBounds(bounds)}
+              onPress={() => mapRef.current?.fitBounds(bounds.whole)}
             />
           </View>
         </Row>

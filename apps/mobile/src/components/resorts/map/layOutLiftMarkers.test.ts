@@ -14,27 +14,35 @@ function createLift(name, eastM, lengthM = 1000) {
   return { id: name, name, lengthM, geometry };
 }
 
-function getLabelFlags(lifts) {
+function getLabels(lifts) {
   return Object.fromEntries(
-    layOutLiftMarkers(lifts, BOUNDS, MAP_WIDTH).map(({ lift, hasLabel }) => [lift.id, hasLabel]),
+    layOutLiftMarkers(lifts, BOUNDS, MAP_WIDTH).map(({ lift, label }) => [lift.id, label]),
   );
 }
 
 describe('layOutLiftMarkers', () => {
   it('keeps the longer of two lifts whose symbols overlap', () => {
-    expect(getLabelFlags([createLift('Short', 0, 500), createLift('Long', 100, 900)])).toEqual({
-      Long: true,
+    expect(getLabels([createLift('Short', 0, 500), createLift('Long', 100, 900)])).toEqual({
+      Long: 'Long',
     });
   });
 
   it('omits a name that would cover another symbol', () => {
-    expect(getLabelFlags([createLift('Western lift', 0), createLift('East', 500)])).toEqual({
-      'Western lift': false,
-      East: true,
+    expect(getLabels([createLift('Western lift', 0), createLift('East', 500)])).toEqual({
+      'Western lift': null,
+      East: 'East',
     });
   });
 
+  it('omits a lift that is shorter than its symbol at this scale', () => {
+    expect(getLabels([createLift('Carpet', 0, 100)])).toEqual({});
+  });
+
+  it("leaves the lift's type out of its label", () => {
+    expect(getLabels([createLift('Seggiovia Tamai', 0)])).toEqual({ 'Seggiovia Tamai': 'Tamai' });
+  });
+
   it('omits a lift outside the visible bounds', () => {
-    expect(getLabelFlags([createLift('Far', 3000)])).toEqual({});
+    expect(getLabels([createLift('Far', 3000)])).toEqual({});
   });
 });

@@ -10,11 +10,14 @@ import type { Lift } from '@traccia/domain/trailMaps';
 const SYMBOL_SPACING = 26;
 export const LABELED_MARKER_WIDTH = 112;
 const CHARACTER_WIDTH = 6.5;
+/** The symbol already gives the lift's type. */
+const LIFT_TYPE_PREFIX =
+  /^(seggiovia|cabinovia|telecabina|funivia|funifor|sciovia|skilift|tappeto) (?=\S{3})/i;
 
 export interface LiftMarkerLayout {
   lift: Lift;
   point: GeoPoint;
-  hasLabel: boolean;
+  label: string | null;
 }
 
 interface Box {
@@ -42,26 +45,26 @@ export function layOutLiftMarkers(
   const markers: (LiftMarkerLayout & Box)[] = [];
 
   for (const lift of [...lifts].sort((a, b) => b.lengthM - a.lengthM)) {
+    // A symbol would hide a lift that is drawn shorter than itself.
+    if (lift.lengthM * pointsPerM < SYMBOL_SPACING) break;
     const point = getPointAlongLine(lift.geometry, lift.lengthM / 2);
     const { eastM, northM } = projectPoint(point, southWest);
     const isVisible = eastM >= 0 && eastM <= extent.eastM && northM >= 0 && northM <= extent.northM;
     const box = { x: eastM * pointsPerM, y: northM * pointsPerM, width: SYMBOL_SPACING };
     if (isVisible && !markers.some((marker) => areOverlapping(marker, box))) {
-      markers.push({ lift, point, hasLabel: false, ...box });
+      markers.push({ lift, point, label: null, ...box });
     }
   }
 
   for (const marker of markers) {
-    if (marker.lift.name === null) continue;
-    const width = Math.min(
-      SYMBOL_SPACING + marker.lift.name.length * CHARACTER_WIDTH,
-      LABELED_MARKER_WIDTH,
-    );
+    const label = marker.lift.name?.replace(LIFT_TYPE_PREFIX, '');
+    if (label === undefined) continue;
+    const width = Math.min(SYMBOL_SPACING + label.length * CHARACTER_WIDTH, LABELED_MARKER_WIDTH);
     const isCovering = markers.some(
       (other) => other !== marker && areOverlapping(other, { ...marker, width }),
     );
     if (!isCovering && marker.x + width <= mapWidth + SYMBOL_SPACING / 2)
-      Object.assign(marker, { hasLabel: true, width });
+      Object.assign(marker, { label, width });
   }
   return markers;
 }
