@@ -1,4 +1,5 @@
 import { expect, test, type Phone } from '../harness';
+import { startRecording, stopRecording } from '../harness/recording';
 
 const DAY_MS = 86_400_000;
 
@@ -83,4 +84,18 @@ test('Trophy loading and failed', async ({ phone }) => {
   failRequest();
   await expect(phone.page.getByText(phone.t('common.errors.loadTitle'))).toBeVisible();
   await phone.capture('trophy-error');
+});
+
+test("A summary's pins before and after joining", async ({ phone }) => {
+  await phone.launch({ username: 'nuovo' });
+  await startRecording(phone);
+  await phone.playSampleDay({ verticalM: 1500, intervalS: 3 });
+  await stopRecording(phone);
+  const card = phone.page.getByTestId('day-pins');
+  await card.scrollIntoViewIfNeeded();
+  await phone.capture('trophy-day-not-joined');
+
+  await phone.pressButton(phone.t('trophy.invitation.join'));
+  await expect(card).toContainText('+6');
+  await phone.capture('trophy-day-pins');
 });

@@ -1,5 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { createTestApp, FakeApi, renderApp, TEST_USER } from '@traccia/dev/testing/mobile';
+import { createTestApp, TEST_USER } from '@traccia/dev/testing/mobile/createTestApp';
+import { FakeApi } from '@traccia/dev/testing/mobile/FakeApi';
+import { renderApp } from '@traccia/dev/testing/mobile/renderApp';
 import type { User } from '@traccia/domain/accounts';
 import type { RankingEntry } from '@traccia/domain/trophy';
 

@@ -4,7 +4,7 @@ export const gpx: Translations['gpx'] = {
   title: 'Importa giornate',
   introTitle: 'Porta qui le stagioni passate',
   introMessage:
-    'Esporta le giornate in GPX da Slopes, Ski Tracks, Strava o dal tuo orologio e scegli qui i file. Contano nel diario e nelle statistiche, ma non danno spille.',
+    'Esporta le giornate in GPX da Slopes, Ski Tracks, Strava o dal tuo orologio e scegli qui i file. Contano nel diario e nelle statistiche, ma non danno pin.',
   choose: 'Scegli i file GPX',
   chooseMore: 'Altri file',
   done: 'Fine',
@@ -12,7 +12,7 @@ export const gpx: Translations['gpx'] = {
   added_one: '{{count}} giornata aggiunta',
   added_other: '{{count}} giornate aggiunte',
   nothingAdded: 'Nessuna giornata aggiunta',
-  noPins: 'Le giornate importate non danno spille e non valgono per le sfide.',
+  noPins: 'Le giornate importate non danno pin e non valgono per le sfide.',
   imported_one: '{{date}} · {{count}} discesa · {{vertical}}',
   imported_other: '{{date}} · {{count}} discese · {{vertical}}',
   duplicate: 'Già nel diario, in data {{date}}',

@@ -1,13 +1,12 @@
 import type { Translations } from '../en';
 
 export const trophy: Translations['trophy'] = {
-  pinUnit_one: 'spilla',
-  pinUnit_other: 'spille',
-  pinCount_one: '{{count}} spilla',
-  pinCount_other: '{{count}} spille',
-  noPinsEarned: 'Non hai ottenuto spille in questa stagione.',
-  noPinsYet:
-    'Nessuna spilla in questa stagione. Basta una giornata salvata per entrare in classifica.',
+  pinUnit_one: 'pin',
+  pinUnit_other: 'pin',
+  pinCount_one: '{{count}} pin',
+  pinCount_other: '{{count}} pin',
+  noPinsEarned: 'Non hai ottenuto pin in questa stagione.',
+  noPinsYet: 'Nessun pin in questa stagione. Basta una giornata salvata per entrare in classifica.',
   season: {
     daysLeft_one: 'ultimo giorno',
     daysLeft_other: 'ancora {{count}} giorni',
@@ -22,15 +21,14 @@ export const trophy: Translations['trophy'] = {
   invitation: {
     title: 'La gara senza cancelletto',
     message:
-      'Scia dove vuoi, raccogli spille e scala le classifiche della tua località, del tuo Paese e del mondo.',
+      'Scia dove vuoi, raccogli pin e scala le classifiche della tua località, del tuo Paese e del mondo.',
     join: 'Partecipa al Trofeo',
     signIn: 'Accedi per partecipare',
-    terms:
-      'Le giornate contano dall’iscrizione. Le classifiche mostrano nome utente, Paese e spille.',
-    joined: 'Sei in gara. Ogni giornata salvata in stagione vale spille.',
+    terms: 'Le giornate contano dall’iscrizione. Le classifiche mostrano nome utente, Paese e pin.',
+    joined: 'Sei in gara. Ogni giornata salvata in stagione vale pin.',
   },
   rules: {
-    title: 'Come ottenere spille',
+    title: 'Come ottenere pin',
     day: 'Scia una giornata',
     dayDetail: 'Una volta per ogni giorno registrato',
     vertical: 'Scendi {{height}}',
@@ -45,19 +43,19 @@ export const trophy: Translations['trophy'] = {
     showAll: 'Classifica completa',
     you: 'Tu',
     row: 'Posto {{rank}}, {{name}}, {{country}}, {{pins}}',
-    toPass_one: 'Ancora {{count}} spilla per superare {{username}}',
-    toPass_other: 'Ancora {{count}} spille per superare {{username}}',
+    toPass_one: 'Ancora {{count}} pin per superare {{username}}',
+    toPass_other: 'Ancora {{count}} pin per superare {{username}}',
     empty: {
       resort: {
         title: 'Non hai ancora una località',
-        message: 'Entri nella classifica della località in cui ottieni più spille.',
+        message: 'Entri nella classifica della località in cui ottieni più pin.',
       },
       country: {
-        title: 'Nessuno nel tuo Paese ha spille',
+        title: 'Nessuno nel tuo Paese ha pin',
         message: 'La prima giornata salvata va in testa.',
       },
       world: {
-        title: 'Nessuno ha ancora spille',
+        title: 'Nessuno ha ancora pin',
         message: 'La prima giornata salvata va in testa.',
       },
     },
@@ -69,20 +67,20 @@ export const trophy: Translations['trophy'] = {
       country: 'Classifica di ogni Paese',
       world: 'Classifica mondiale',
     },
-    place: '{{rank}}º posto',
-    places: 'posti {{from}}–{{to}}',
+    place: '{{rank}}º\u00A0posto',
+    places: 'posti\u00A0{{from}}–{{to}}',
     sponsor: 'Offerto da {{sponsor}}',
     rules: 'Regolamento',
     holding: 'Sei in zona premi',
   },
   history: {
-    title: 'Le tue spille',
-    open: 'Come le hai ottenute',
+    title: 'I tuoi pin',
+    open: 'Come li hai ottenuti',
     days: 'Giornate',
     vertical: 'Dislivello',
     challenges: 'Sfide',
-    emptyTitle: 'Ancora nessuna spilla',
-    emptyMessage: 'Ogni giornata che registri e salvi in stagione compare qui con le sue spille.',
+    emptyTitle: 'Ancora nessun pin',
+    emptyMessage: 'Ogni giornata che registri e salvi in stagione compare qui con i suoi pin.',
   },
   breakdown: {
     day: 'Giornata +{{pins}}',
@@ -90,9 +88,9 @@ export const trophy: Translations['trophy'] = {
     challenge: 'Sfida +{{pins}}',
   },
   day: {
-    title: 'Spille del Trofeo',
-    provisional: 'Confermate al caricamento della giornata.',
-    none: 'Nessuna spilla del Trofeo',
+    title: 'Pin del Trofeo',
+    provisional: 'Confermati dopo l’invio.',
+    none: 'Nessun pin del Trofeo',
     partly: 'Una parte della giornata non conta. {{reason}}',
     reason: {
       imported: 'Le giornate importate non contano.',
