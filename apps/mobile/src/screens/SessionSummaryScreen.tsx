@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SessionView } from '../components/session/SessionView';
 import { DayComparison, NewRecords } from '../components/summary/Achievements';
+import { EmptySummary } from '../components/summary/EmptySummary';
 import { PinsBadge } from '../components/summary/PinsBadge';
 import { SummaryActions } from '../components/summary/SummaryActions';
 import { SummaryNotices } from '../components/summary/SummaryNotices';
@@ -13,46 +14,59 @@ import { useSummaryHeading } from '../hooks/session/useSummaryHeading';
 
 function SummaryContent({ stopped }: { stopped: StoppedSession }): ReactElement {
   const { t } = useTranslation();
+  const { summary, trailMaps } = stopped;
+  const heading = useSummaryHeading(summary);
   const controls = useSessionSummary(stopped);
   const [isDiscardVisible, setIsDiscardVisible] = useState(false);
-  const { summary, trailMaps } = stopped;
   const { comparison, localDate, daySessions, openTrim } = controls;
   const confirmDiscard = (): void => setIsDiscardVisible(true);
 
   return (
-    <Screen isFullBleed>
-      <SessionView
-        {...useSummaryHeading(summary)}
-        sessions={controls.routes}
-        stats={summary.analysis.stats}
-        photos={controls.photos}
-        trailMaps={trailMaps}
-        timeZone={summary.timeZone}
-        mapActions={
-          controls.canSave && (
-            <>
-              <FloatingPill icon="cut-outline" label={t('session.trim.title')} onPress={openTrim} />
-              <FloatingPill
-                color="error"
-                label={t('session.summary.discard')}
-                onPress={confirmDiscard}
-              />
-            </>
-          )
-        }
-        notices={<SummaryNotices stopped={stopped} onTrim={openTrim} />}
-        badge={controls.canSave && <PinsBadge localDate={localDate} sessions={daySessions} />}
-        footer={
-          <>
-            {comparison && <DayComparison comparison={comparison} />}
-            {controls.canSave && <DayPins localDate={localDate} sessions={daySessions} />}
-          </>
-        }
-        onDrivePress={openTrim}
-      >
-        {comparison && <NewRecords comparison={comparison} />}
-      </SessionView>
-      <SummaryActions controls={controls} onDiscard={confirmDiscard} />
+    <>
+      {controls.canSave ? (
+        <Screen isFullBleed>
+          <SessionView
+            {...heading}
+            sessions={controls.routes}
+            stats={summary.analysis.stats}
+            photos={controls.photos}
+            trailMaps={trailMaps}
+            timeZone={summary.timeZone}
+            mapActions={
+              <>
+                <FloatingPill
+                  icon="cut-outline"
+                  label={t('session.trim.title')}
+                  onPress={openTrim}
+                />
+                <FloatingPill
+                  color="error"
+                  label={t('session.summary.discard')}
+                  onPress={confirmDiscard}
+                />
+              </>
+            }
+            badge={<PinsBadge localDate={localDate} sessions={daySessions} />}
+            notices={<SummaryNotices stopped={stopped} onTrim={openTrim} />}
+            footer={
+              <>
+                {comparison && <DayComparison comparison={comparison} />}
+                <DayPins localDate={localDate} sessions={daySessions} />
+              </>
+            }
+            onDrivePress={openTrim}
+          >
+            {comparison && <NewRecords comparison={comparison} />}
+          </SessionView>
+          <SummaryActions controls={controls} />
+        </Screen>
+      ) : (
+        <EmptySummary
+          {...heading}
+          isAutoStopped={stopped.session.stop?.reason === 'noMovement'}
+          onDiscard={confirmDiscard}
+        />
+      )}
       <ConfirmDialog
         isVisible={isDiscardVisible}
         isDestructive
@@ -69,7 +83,7 @@ function SummaryContent({ stopped }: { stopped: StoppedSession }): ReactElement 
           <Notice tone="error" message={t('session.summary.discardFailed')} />
         )}
       </ConfirmDialog>
-    </Screen>
+    </>
   );
 }
 

@@ -17,7 +17,9 @@ import {
 import { useStoppedSession, type StoppedSession } from '../hooks/session/useStoppedSession';
 import { useTrim } from '../hooks/session/useTrim';
 import { useFormatters } from '../hooks/useFormatters';
-import { radii } from '../theme';
+import { radii, spacing } from '../theme';
+
+const MAP_PADDING = { top: spacing.sm, right: spacing.sm, bottom: spacing.sm, left: spacing.sm };
 
 function TrimContent({ stopped }: { stopped: StoppedSession }): ReactElement {
   const { t } = useTranslation();
@@ -35,7 +37,12 @@ function TrimContent({ stopped }: { stopped: StoppedSession }): ReactElement {
       <ScrollContent>
         {bounds && (
           <View style={styles.map}>
-            <RouteMap bounds={bounds} trailMaps={stopped.trailMaps} isInteractive={false}>
+            <RouteMap
+              bounds={bounds}
+              trailMaps={stopped.trailMaps}
+              padding={MAP_PADDING}
+              isInteractive={false}
+            >
               <RouteLines sessions={[preview]} />
             </RouteMap>
           </View>

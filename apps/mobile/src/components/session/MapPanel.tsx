@@ -12,9 +12,9 @@ export function useMapPadding(): MapPadding {
   const insets = useSafeAreaInsets();
   return {
     top: insets.top + spacing.sm + TOUCH_TARGET_SIZE,
-    right: spacing.sm,
-    bottom: radii.sheet,
-    left: spacing.sm,
+    right: spacing.xl,
+    bottom: radii.sheet + spacing.sm,
+    left: spacing.xl,
   };
 }
 

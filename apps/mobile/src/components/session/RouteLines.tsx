@@ -18,11 +18,15 @@ interface SegmentLineProps {
   onRunPress?(startT: number): void;
 }
 
-/** A live route is a new array at every update, although its finished segments stay the same. */
+/**
+ * A live route is a new array at every update, although its finished segments stay the same.
+ * The route of a saved day is empty until its track has downloaded.
+ */
 function isSameLine(previous: SegmentLineProps, next: SegmentLineProps): boolean {
   return (
     previous.segment.type === next.segment.type &&
     previous.segment.endT === next.segment.endT &&
+    (previous.route.length === 0) === (next.route.length === 0) &&
     previous.emphasis === next.emphasis &&
     previous.onRunPress === next.onRunPress
   );

@@ -5,26 +5,9 @@ import type { SummaryControls } from '../../hooks/session/useSessionSummary';
 import { spacing } from '../../theme';
 import { BottomBar, Button, Notice } from '../ui';
 
-interface SummaryActionsProps {
-  controls: SummaryControls;
-  onDiscard(): void;
-}
-
-export function SummaryActions({ controls, onDiscard }: SummaryActionsProps): ReactElement {
+export function SummaryActions({ controls }: { controls: SummaryControls }): ReactElement {
   const { t } = useTranslation();
   const { pendingAction } = controls;
-  if (!controls.canSave) {
-    return (
-      <BottomBar>
-        <Button
-          variant="danger"
-          label={t('session.summary.discard')}
-          onPress={onDiscard}
-          style={styles.fill}
-        />
-      </BottomBar>
-    );
-  }
   return (
     <>
       {controls.hasSaveFailed && (

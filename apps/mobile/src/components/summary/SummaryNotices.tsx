@@ -8,7 +8,7 @@ import { NoticeCard } from '../session/NoticeCard';
 import type { IconName } from '../ui';
 
 const NOTICE_STYLES = {
-  noPoints: { icon: 'locate-outline', tone: 'warning' },
+  notStored: { icon: 'alert-circle-outline', tone: 'error' },
   suspect: { icon: 'speedometer-outline', tone: 'warning' },
   mockLocation: { icon: 'warning-outline', tone: 'warning' },
   damaged: { icon: 'bandage-outline', tone: 'warning' },
@@ -21,10 +21,15 @@ const NOTICE_STYLES = {
 
 type NoticeKind = keyof typeof NOTICE_STYLES;
 
-function listNotices({ session, summary: { analysis }, isDamaged }: StoppedSession): NoticeKind[] {
-  if (analysis.route.length === 0) return ['noPoints'];
+function listNotices({
+  session,
+  summary: { analysis },
+  isDamaged,
+  hasStorageError,
+}: StoppedSession): NoticeKind[] {
   const hasRun = analysis.stats.runCount > 0;
   const notices: (NoticeKind | false)[] = [
+    hasStorageError && 'notStored',
     analysis.isSuspect && 'suspect',
     session.hasMockLocation && 'mockLocation',
     isDamaged && 'damaged',

@@ -27,7 +27,7 @@ export function TrimProfile({
   const profile = useMemo(() => createProfile([untrimmed], untrimmed.segments), [untrimmed]);
   if (!profile) return null;
   return (
-    <View>
+    <View style={styles.profile}>
       <AltitudeProfile profile={profile} height={64} />
       <View style={[StyleSheet.absoluteFill, styles.masks]}>
         <View style={[styles.mask, { flex: range.startT - fullRange.startT }]} />
@@ -108,13 +108,13 @@ export function TrimSlider({
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
+  profile: { paddingVertical: spacing.xs },
   masks: { flexDirection: 'row', pointerEvents: 'none' },
   mask: { backgroundColor: applyOpacity(colors.background, 0.75) },
   selection: {
     borderWidth: 2,
     borderColor: colors.primary,
     borderRadius: spacing.sm,
-    marginVertical: -spacing.xs,
   },
   label: { flex: 1 },
   time: { minWidth: 64, alignItems: 'center' },

@@ -5,6 +5,7 @@ import { useLocationBlocker } from '../../hooks/track/useLocationBlocker';
 import { useRecordingState } from '../../hooks/track/useRecordingState';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useServices';
+import { getLastActiveT } from '../../services/recording/recordingHeader';
 import { getDurationS } from '../session/sessionRoutes';
 import { FloatingPill, Notice, Row, Text } from '../ui';
 import { GPS_LOST_TIMEOUT_MS } from './gpsQuality';
@@ -53,7 +54,7 @@ export function LiveNotice(): ReactElement {
   const status = useRecordingState((state) => state.status);
   const hasStorageError = useRecordingState((state) => state.hasStorageError);
   const lastActiveT = useRecordingState(({ session, live }) =>
-    Math.max(session?.startT ?? 0, session?.pauses.at(-1)?.endT ?? 0, live?.lastPoint?.t ?? 0),
+    session ? getLastActiveT(session, live?.lastPoint) : 0,
   );
   const ageMs = useLiveTime() - lastActiveT;
 

@@ -1,9 +1,9 @@
-import { getElapsedS } from '../../services/recording/recordingHeader';
+import { getElapsedS, getLastActiveT } from '../../services/recording/recordingHeader';
 import { useFormatters } from '../useFormatters';
 import { useLiveTime } from './useLiveTime';
 import { useRecordingState } from './useRecordingState';
 
-/** The time spent recording, such as "2:47:12". It stands still unless points are being recorded. */
+/** The time spent recording, such as "2:47:12". It stands still during a pause and after a kill. */
 export function useElapsedTimer(): string {
   const { formatTimer } = useFormatters();
   const nowT = useLiveTime();
@@ -11,7 +11,7 @@ export function useElapsedTimer(): string {
     if (!session) return 0;
     return getElapsedS(
       session,
-      status === 'interrupted' ? (live?.lastPoint?.t ?? session.startT) : nowT,
+      status === 'interrupted' ? getLastActiveT(session, live?.lastPoint) : nowT,
     );
   });
   return formatTimer(elapsedS);

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import type { AppLifecycle } from '../../platform/system';
 import { findLocationBlocker, type StartBlocker } from '../../services/recording/startBlockers';
 import type { RecordingStatus } from '../../store/recordingStore';
 import { useServices } from '../useServices';
@@ -28,6 +29,18 @@ export interface Track {
   dismissBlocker(): void;
 }
 
+/** A system prompt puts the app in the background, and its answer can arrive before the app is back. */
+function waitForForeground(lifecycle: AppLifecycle): Promise<void> {
+  return new Promise((resolve) => {
+    if (lifecycle.isForeground()) return resolve();
+    const unsubscribe = lifecycle.subscribe((isForeground) => {
+      if (!isForeground) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
 export function useTrack(): Track {
   const navigation = useNavigation();
   const { recorder, platform } = useServices();
@@ -53,7 +66,9 @@ export function useTrack(): Track {
     if (firstBlocker !== 'permissionUndetermined' && firstBlocker !== 'impreciseLocation')
       return firstBlocker;
     // Android asks again to upgrade an approximate location, where iOS answers at once.
-    return findLocationBlocker(await location.requestWhileUsingAccess()) ?? run();
+    const access = await location.requestWhileUsingAccess();
+    await waitForForeground(lifecycle);
+    return findLocationBlocker(access) ?? run();
   }
 
   /** Recording has started by now, so neither question delays or blocks it. */

@@ -55,10 +55,15 @@ export const session = {
     firstDay: 'Your first day in Traccia',
     firstDayDetail: 'Save it, and your next days will have records to beat.',
   },
+  empty: {
+    title: 'No route was recorded',
+    noPosition: 'GPS found no position. Next time, start outdoors with a view of the sky.',
+    noMovement: 'You did not move for 2 hours, so recording stopped on its own.',
+  },
   notices: {
-    noPoints: {
-      title: 'No GPS position was recorded',
-      detail: 'There is nothing to save. Next time, start outdoors with a view of the sky.',
+    notStored: {
+      title: 'Save this day now',
+      detail: 'Your phone is full, so part of it would be lost if Traccia closed.',
     },
     noRun: {
       title: 'No runs in this recording',

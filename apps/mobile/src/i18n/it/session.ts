@@ -58,11 +58,16 @@ export const session: Translations['session'] = {
     firstDay: 'La tua prima giornata su Traccia',
     firstDayDetail: 'Salvala, e le prossime avranno dei record da battere.',
   },
+  empty: {
+    title: 'Nessun percorso registrato',
+    noPosition:
+      'Il GPS non ha trovato la posizione. La prossima volta avvia all’aperto, con il cielo in vista.',
+    noMovement: 'Nessun movimento per 2 ore: la registrazione si è fermata da sola.',
+  },
   notices: {
-    noPoints: {
-      title: 'Nessuna posizione GPS registrata',
-      detail:
-        'Non c’è nulla da salvare. La prossima volta avvia all’aperto, con il cielo in vista.',
+    notStored: {
+      title: 'Salva subito la giornata',
+      detail: 'Il telefono è pieno: se Traccia si chiudesse, una parte andrebbe persa.',
     },
     noRun: {
       title: 'Nessuna discesa in questa registrazione',

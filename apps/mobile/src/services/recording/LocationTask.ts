@@ -15,10 +15,9 @@ export class LocationTask {
 
   /** Starting a task that already runs only renews it. */
   async start(): Promise<StartBlocker | null> {
-    const { location, device, lifecycle } = this.platform;
-    if (device.os === 'android' && !lifecycle.isForeground()) return 'backgroundRestricted';
     try {
-      await location.startTracking({
+      if (!(await this.canStartNow())) return 'backgroundRestricted';
+      await this.platform.location.startTracking({
         title: this.translator.t('track.notifications.service.title'),
         body: this.translator.t('track.notifications.service.body'),
       });
@@ -31,5 +30,11 @@ export class LocationTask {
   /** After a failure the task delivers another batch, which makes the recorder stop it again. */
   async stop(): Promise<void> {
     await this.platform.location.stopTracking().catch(() => undefined);
+  }
+
+  private async canStartNow(): Promise<boolean> {
+    const { location, device, lifecycle } = this.platform;
+    if (lifecycle.isForeground()) return true;
+    return device.os === 'ios' && (await location.getAccess()).permission === 'always';
   }
 }

@@ -15,6 +15,7 @@ import type { RecordingState, RecordingStatus, SessionSummary } from '../../stor
 import { LiveAnalysis } from './LiveAnalysis';
 import {
   createRecording,
+  getLastActiveT,
   isPausedAt,
   type RecordingHeader,
   type StopReason,
@@ -68,10 +69,8 @@ export class UnsavedSession {
     return this.analysis.state.lastMovementT + AUTO_STOP_TIMEOUT_MS;
   }
 
-  /** The last moment at which the session is known to have been recording. */
   private get lastActiveT(): number {
-    const { startT, pauses } = this.header;
-    return Math.max(startT, this.points.at(-1)?.t ?? 0, pauses.at(-1)?.endT ?? 0);
+    return getLastActiveT(this.header, this.points.at(-1));
   }
 
   addBatch(batch: LocationBatch): void {

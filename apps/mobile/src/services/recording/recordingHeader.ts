@@ -63,6 +63,14 @@ export function isPausedAt({ pauses, pausedT }: RecordingHeader, t: number): boo
   return pauses.some((pause) => t > pause.startT && t < pause.endT);
 }
 
+/** The last moment at which the session is known to have been recording. */
+export function getLastActiveT(
+  { startT, pauses }: RecordingHeader,
+  lastPoint?: TrackPoint | null,
+): number {
+  return Math.max(startT, lastPoint?.t ?? 0, pauses.at(-1)?.endT ?? 0);
+}
+
 /** The time spent recording up to `t`. */
 export function getElapsedS(header: RecordingHeader, t: number): number {
   const endT = header.stop?.endT ?? t;

@@ -8,7 +8,7 @@ export type StartBlocker =
   | LocationBlocker
   | 'signedOut'
   | 'batteryWarning'
-  /** Android starts a foreground service only while the app is in the foreground. */
+  /** From the background, Android starts no location service, and iOS none without "always". */
   | 'backgroundRestricted'
   | 'trackingFailed'
   | 'storageFull'
