@@ -24,7 +24,8 @@ async function openFriends(api: FakeApi, user = SHARING_USER) {
 }
 
 async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 describe('states', () => {
@@ -143,7 +144,7 @@ describe('requests', () => {
 
     await pressButton(label);
 
-    await waitFor(() => expect(screen.queryByText('elena')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('elena')).not.toBeOnTheScreen());
     expect(api.getRequests(route)).toHaveLength(1);
   });
 

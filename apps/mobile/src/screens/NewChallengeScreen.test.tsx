@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createNewSession } from '@traccia/dev/testing/journal/createNewSession';
 import { createTestApp, TEST_USER, type TestApp } from '@traccia/dev/testing/mobile/createTestApp';
 import { renderApp } from '@traccia/dev/testing/mobile/renderApp';
@@ -30,7 +30,8 @@ async function createAppWithSessions(sessions: NewSession[]): Promise<TestApp> {
 }
 
 async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 async function openFormForMarco(sessions = [EARLIER_SESSION, LATEST_SESSION]) {
