@@ -54,7 +54,7 @@ export class SyncingPhone {
       connectivity,
       lifecycle: new FakeAppLifecycle(),
       files,
-      onServerChange: () => undefined,
+      onSessionsChange: () => undefined,
     });
   }
 

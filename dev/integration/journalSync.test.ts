@@ -1,4 +1,5 @@
 import type { NewSession } from '@traccia/mobile/src/services/journal';
+import { createSessionUpload } from '../sampleData/createSessionUpload';
 import { createTestUser, setUpTestApi, type TestUser } from '../testing/api';
 import { createSampleResort } from '../testing/api/resorts';
 import { createNewSession } from '../testing/journal/createNewSession';
@@ -139,6 +140,16 @@ describe('uploading', () => {
     ]);
   });
 
+  it('uploads the next session when the connection drops for one', async () => {
+    await phone.saveSession(session);
+    await phone.saveSession(createNewSession(user.id, NEXT_DAY));
+    loseResponses(`PUT /sessions/${session.id}`);
+
+    await phone.sync.synchronize();
+
+    expect(await listServerIds('sessions')).toHaveLength(2);
+  });
+
   it('uploads a photo that was unreadable when the user retries', async () => {
     await phone.saveSession(session);
     jest.spyOn(phone.files, 'getBlob').mockRejectedValueOnce(new Error('file is locked'));
@@ -197,6 +208,15 @@ describe('restoring', () => {
     expect([...newPhone.files.contents.keys()]).toEqual([session.photos[0]?.path]);
   });
 
+  it('downloads a track again that is damaged on the phone', async () => {
+    await createRestoredPhone();
+    await phone.connection.runAsync('UPDATE routes SET track = ?', [new Uint8Array([255, 255])]);
+
+    await phone.sync.downloadDay(user.id, await loadDay(phone));
+
+    expect((await loadDay(phone)).sessions[0]?.route).toEqual(session.analysis.route);
+  });
+
   it('reads every page of a long journal', async () => {
     for (let index = 0; index < 50; index++) {
       const startedAt = new Date(Date.UTC(2026, 0, 1 + index, 8)).toISOString();
@@ -243,6 +263,23 @@ describe('deleting', () => {
     await phone.sync.synchronize();
 
     expect((await loadDay(phone)).sessions[0]?.photos).toEqual([]);
+  });
+
+  it('repeats a refused deletion, and does not restore the day meanwhile', async () => {
+    await phone.saveSession(session);
+    await user.put(`/sessions/${session.id}`, createSessionUpload(session.recording));
+    await phone.journal.deleteDay(user.id, LOCAL_DATE);
+    phone.interceptRequest = async (route, send) =>
+      route.startsWith('DELETE')
+        ? Response.json({ code: 'invalid_request', message: 'Refused' }, { status: 400 })
+        : send();
+
+    await phone.sync.synchronize();
+    expect(await listSessions(phone)).toEqual([]);
+
+    restoreNetwork();
+    await phone.sync.synchronize();
+    expect(await listServerIds('sessions')).toEqual([]);
   });
 
   it('does not restore a day that is deleted during its upload', async () => {

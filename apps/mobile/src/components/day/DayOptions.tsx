@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useGpxExport } from '../../hooks/gpx/useGpxExport';
 import type { LoadedDay } from '../../services/journal';
 import { CardGroup, IconButton, ListRow, Sheet } from '../ui';
 
@@ -10,8 +11,9 @@ interface DayOptionsProps {
 }
 
 /** The button over the map, and the sheet that it opens. */
-export function DayOptions({ onDelete }: DayOptionsProps): ReactElement {
+export function DayOptions({ day, canExport, onDelete }: DayOptionsProps): ReactElement {
   const { t } = useTranslation();
+  const exportDay = useGpxExport();
   const [isOpen, setIsOpen] = useState(false);
 
   function closeAndRun(action: () => void): void {
@@ -29,6 +31,14 @@ export function DayOptions({ onDelete }: DayOptionsProps): ReactElement {
       />
       <Sheet isVisible={isOpen} title={t('journal.day.options')} onClose={() => setIsOpen(false)}>
         <CardGroup>
+          {canExport && (
+            <ListRow
+              icon="document-outline"
+              title={t('journal.day.exportGpx')}
+              subtitle={t('journal.day.exportGpxHint')}
+              onPress={() => closeAndRun(() => void exportDay(day))}
+            />
+          )}
           <ListRow
             icon="trash-outline"
             tone="error"

@@ -25,7 +25,7 @@ export function DayRow({ day }: { day: SavedDay }): ReactElement {
   return (
     <ListRow
       testID="day-row"
-      leading={<DayThumbnail localDate={localDate} />}
+      leading={<DayThumbnail day={day} />}
       title={day.resortName ?? t('journal.unknownResort')}
       subtitle={`${capitalizeText(formatDate(localDate, 'weekdayDay'))} · ${detail}`}
       subtitleColor={uploadProblem === 'rejected' ? 'error' : undefined}

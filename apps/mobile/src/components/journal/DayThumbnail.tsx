@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useJournalQuery } from '../../hooks/journal/useJournalQuery';
+import { useDayOutline } from '../../hooks/journal/useDayOutline';
+import type { SavedDay } from '../../hooks/journal/useJournal';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
 import { radii } from '../../theme';
 import { Icon } from '../ui';
@@ -10,14 +11,10 @@ const THUMBNAIL_SIZE = 54;
 const DRAWING_SIZE = 44;
 
 /** Reads its own outline, so that the journal loads those of the visible rows only. */
-export function DayThumbnail({ localDate }: { localDate: string }): ReactElement {
+export function DayThumbnail({ day }: { day: SavedDay }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { data: outline } = useJournalQuery(
-    ['outline', localDate],
-    (journal, userId) => journal.getDayOutline(userId, localDate),
-    [],
-  );
+  const outline = useDayOutline(day);
   return (
     <View aria-hidden style={styles.thumbnail}>
       {outline?.length === 0 && <Icon name="material:ski" size={26} color="primary" />}

@@ -50,6 +50,7 @@ export function JournalList({ items, header, onRefresh }: JournalListProps): Rea
     <FlatList
       data={items}
       renderItem={renderItem}
+      windowSize={7}
       ListHeaderComponent={header}
       contentContainerStyle={contentStyle}
       refreshControl={<PullToRefresh onRefresh={onRefresh} />}

@@ -33,7 +33,7 @@ export function SeasonComparison(props: SeasonComparisonProps): ReactElement {
       <Text variant="heading" role="heading">
         {t(comparedSeason ? 'journal.trends.comparison' : 'journal.trends.singleSeason')}
       </Text>
-      <SeasonProgressChart {...props} />
+      {(comparedSeason || season.days.length > 1) && <SeasonProgressChart {...props} />}
       <View>
         <View style={styles.header}>
           <View style={styles.cell} />

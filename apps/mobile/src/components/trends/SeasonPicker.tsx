@@ -2,7 +2,9 @@ import type { JournalSeason } from '@traccia/domain/journal';
 import { formatSkiSeason } from '@traccia/domain/time';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useMetricFormatter } from '../../hooks/journal/useMetricFormatter';
+import { spacing } from '../../theme';
 import { CardGroup, Chip, RadioRow, Sheet } from '../ui';
 
 interface SeasonPickerProps {
@@ -20,7 +22,7 @@ export function SeasonPicker({
   const formatMetric = useMetricFormatter();
   const [isOpen, setIsOpen] = useState(false);
   return (
-    <>
+    <View style={styles.picker}>
       <Chip
         role="button"
         icon="calendar-outline"
@@ -47,6 +49,8 @@ export function SeasonPicker({
           ))}
         </CardGroup>
       </Sheet>
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ picker: { marginRight: spacing.sm } });

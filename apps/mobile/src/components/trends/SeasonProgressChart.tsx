@@ -21,7 +21,7 @@ const BASELINE_Y = 126;
 const MARGIN = 6;
 /** A line starts at zero this many days before its first tracked day. */
 const LEAD_IN_DAY_COUNT = 5;
-const MIN_DAY_COUNT = 90;
+const MIN_DAY_COUNT = 45;
 const MID_MONTH_SUFFIX = '-15';
 
 interface SeasonProgressChartProps {
@@ -100,6 +100,11 @@ export function SeasonProgressChart({
             strokeWidth={2}
             strokeDasharray="2 5"
             strokeLinecap="round"
+          />
+          <Path
+            d={`${createPath(points)}V${BASELINE_Y}Z`}
+            fill={colors.primary}
+            fillOpacity={0.12}
           />
           <Path
             d={createPath(points) ?? ''}

@@ -55,7 +55,7 @@ export function WeeklyChart({ season, metric }: WeeklyChartProps): ReactElement 
         size={34}
         testID="week-value"
       />
-      <View>
+      <View style={styles.chart}>
         {ticks.map((tick) => (
           <View
             key={tick}
@@ -124,6 +124,7 @@ export function WeeklyChart({ season, metric }: WeeklyChartProps): ReactElement 
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
+  chart: { marginTop: spacing.xs },
   tick: {
     position: 'absolute',
     left: 0,

@@ -82,7 +82,7 @@ export function useJournal(): JournalState {
     if (user === null) return 'signedOut';
     if (days.length > 0) return 'ready';
     if (error) return 'error';
-    if (sessions.isFetching || isRestored.isFetching) return 'loading';
+    if (sessions.isPending || isRestored.isPending) return 'loading';
     if (isRestored.data) return 'empty';
     return hasSyncFailed ? 'restoreFailed' : 'loading';
   }

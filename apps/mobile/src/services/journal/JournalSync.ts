@@ -25,12 +25,12 @@ interface JournalSyncDependencies extends Pick<
   journal: Journal;
   api: ApiClient;
   accountStore: AccountStore;
-  /** The server has accepted an upload or a deletion, so pins and challenges may have changed. */
-  onServerChange(): void;
+  /** The user's sessions have changed on the server, and with them perhaps pins and challenges. */
+  onSessionsChange(): void;
 }
 
 interface SyncState {
-  /** `failed` while the last pass has left something to retry. */
+  /** `failed` when the last pass left something to retry, and during the automatic retries. */
   status: 'idle' | 'syncing' | 'failed';
 }
 
@@ -58,7 +58,9 @@ export class JournalSync {
       connectivity.subscribe(synchronizeIf),
       lifecycle.subscribe(synchronizeIf),
     ];
-    void this.synchronize();
+    // Each launch offers refused uploads again, in case the app or the API has been fixed since.
+    const userId = accountStore.getState().user?.id;
+    if (userId !== undefined) this.retryRejectedUploads(userId).catch(() => this.synchronize());
   }
 
   stop(): void {
@@ -68,11 +70,12 @@ export class JournalSync {
 
   /** Resolves after a pass that began after this call. A failure is reported in `store`. */
   synchronize(): Promise<void> {
-    if (this.passQueue.size === 0) void this.passQueue.add(() => this.runPass());
+    this.store.setState({ status: 'syncing' });
+    this.enqueuePass();
     return this.passQueue.onIdle();
   }
 
-  /** Calls `listener` each time the upload queue has been worked through with the API reachable. */
+  /** Calls `listener` each time the upload queue has been worked through to its end. */
   subscribeToPushes(listener: () => void): Unsubscribe {
     this.pushListeners.add(listener);
     return () => this.pushListeners.delete(listener);
@@ -112,13 +115,16 @@ export class JournalSync {
     });
   }
 
+  private enqueuePass(): void {
+    if (this.passQueue.size === 0) void this.passQueue.add(() => this.runPass());
+  }
+
   private async runPass(): Promise<void> {
     const { accountStore, api, connectivity } = this.dependencies;
     clearTimeout(this.retryTimer);
     const userId = accountStore.getState().user?.id;
     if (userId === undefined) return this.store.setState({ status: 'idle' });
 
-    this.store.setState({ status: 'syncing' });
     const pass = new SyncPass({
       ...this.dependencies,
       userId,
@@ -138,7 +144,7 @@ export class JournalSync {
     if (isComplete) {
       this.retryDelayMs = FIRST_RETRY_DELAY_MS;
     } else if (this.subscriptions.length > 0 && connectivity.isOnline()) {
-      this.retryTimer = setTimeout(() => void this.synchronize(), this.retryDelayMs);
+      this.retryTimer = setTimeout(() => this.enqueuePass(), this.retryDelayMs);
       this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
     }
   }

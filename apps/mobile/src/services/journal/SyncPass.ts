@@ -12,6 +12,7 @@ import {
   type SyncOperation,
 } from '../../db/repositories/syncRepository';
 import type { Files } from '../../platform/files';
+import type { Connectivity } from '../../platform/system';
 import { ApiError } from '../api/ApiError';
 import { applyServerPhoto, applyServerSession } from './applyServerSession';
 import type { Journal } from './Journal';
@@ -27,26 +28,29 @@ const BLOCKING_STATUSES = [401, 429];
 interface SyncPassDependencies {
   database: Database;
   journal: Journal;
+  connectivity: Connectivity;
   files: Files;
   sessionApi: SessionApi;
   userId: string;
   isUserSignedIn(): boolean;
-  /** The server has accepted an upload or a deletion. */
-  onServerChange(): void;
+  onSessionsChange(): void;
 }
 
-/** Whether the following requests would fail in the same way. */
-function isBlockingError(error: unknown): boolean {
-  return (
-    error instanceof ApiError &&
-    (error.kind === 'network' || BLOCKING_STATUSES.includes(error.status ?? 0))
-  );
+/** The id to delete is another user's, so the server holds nothing of this user's to delete. */
+const NOT_FOUND_CODES = ['session_not_found', 'photo_not_found'];
+
+function hasBlockingStatus(error: unknown): boolean {
+  return error instanceof ApiError && BLOCKING_STATUSES.includes(error.status ?? 0);
 }
 
-/** The API's code for a request that it refuses for good. A proxy's 4xx page has none. */
+/** The API's code for a request that it refuses. A proxy's 4xx page has none. */
 function getRejectionCode(error: unknown): string | null {
   const isClientError = error instanceof ApiError && error.status !== null && error.status < 500;
-  return isClientError && !isBlockingError(error) ? error.code : null;
+  return isClientError ? error.code : null;
+}
+
+function ignoreNotFound(error: unknown): void {
+  if (!NOT_FOUND_CODES.includes(getRejectionCode(error) ?? '')) throw error;
 }
 
 /** One exchange with the server for one user: the queue goes up, and the changes come down. */
@@ -55,18 +59,20 @@ export class SyncPass {
 
   /**
    * Tries each queued operation once, and resolves whether none is left to retry. One failure
-   * does not stop the others, unless the API is unreachable or refuses the user.
+   * does not stop the others, unless the phone is offline or the API refuses the user.
    */
   async pushOperations(): Promise<boolean> {
-    const { database, userId } = this.dependencies;
+    const { connectivity, database, userId } = this.dependencies;
     let isComplete = true;
     for (const operation of await database.runTransaction((sql) => listOperations(sql, userId))) {
       if (operation.rejectionCode !== null) continue;
       try {
         await this.pushOperation(operation);
       } catch (error) {
-        if (isBlockingError(error)) throw error;
-        const rejectionCode = getRejectionCode(error);
+        if (hasBlockingStatus(error) || !connectivity.isOnline()) throw error;
+        // A deletion is never given up, since the user could not see or repeat it.
+        const isUpload = operation.type === 'uploadSession' || operation.type === 'uploadPhoto';
+        const rejectionCode = isUpload ? getRejectionCode(error) : null;
         if (rejectionCode === null) {
           isComplete = false;
         } else {
@@ -90,6 +96,7 @@ export class SyncPass {
         for (const sessionId of page.deletedSessionIds) await edit.removeSession(sessionId);
         await setCursor(edit.sql, userId, page.cursor);
       });
+      if (cursor !== null) this.dependencies.onSessionsChange();
       ({ cursor, hasMore } = page);
     }
   }
@@ -102,10 +109,10 @@ export class SyncPass {
       case 'uploadPhoto':
         return this.uploadPhoto(operation);
       case 'deleteSession':
-        await sessionApi.deleteSession(operation.targetId);
+        await sessionApi.deleteSession(operation.targetId).catch(ignoreNotFound);
         return this.completeOperation(operation);
       case 'deletePhoto':
-        await sessionApi.deletePhoto(operation.targetId);
+        await sessionApi.deletePhoto(operation.targetId).catch(ignoreNotFound);
         return this.completeOperation(operation);
     }
   }
@@ -144,7 +151,7 @@ export class SyncPass {
       await applyResponse?.(edit);
       await deleteOperation(edit.sql, operation.id);
     });
-    this.dependencies.onServerChange();
+    if (operation.targetId === operation.sessionId) this.dependencies.onSessionsChange();
   }
 
   private handleRejection(operation: SyncOperation, rejectionCode: string): Promise<void> {

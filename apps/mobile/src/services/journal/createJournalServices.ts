@@ -41,7 +41,7 @@ export function createJournalServices(core: CoreServices): JournalServices {
     connectivity,
     lifecycle,
     files,
-    onServerChange: () => {
+    onSessionsChange: () => {
       invalidateQueries('trophy');
       invalidateQueries('challenges');
     },

@@ -5,6 +5,8 @@ import {
   createTrailIndex,
   decodeTrack,
   type Recording,
+  TrackEncodingError,
+  type TrackPoint,
 } from '@traccia/domain/tracking';
 import { listPhotos, type SavedPhoto } from '../../db/repositories/photoRepository';
 import { getRoute } from '../../db/repositories/routeRepository';
@@ -22,14 +24,25 @@ export type LoadedDay = TrackedDay<LoadedSession>;
 
 type DecodedTrack = Pick<LoadedSession, 'recording' | 'route'>;
 
+/** A damaged track counts as missing, so that its day still opens and downloads it again. */
+function decodePoints(track: Uint8Array): TrackPoint[] | null {
+  try {
+    return decodeTrack(track);
+  } catch (error) {
+    if (error instanceof TrackEncodingError) return null;
+    throw error;
+  }
+}
+
 async function loadTrack(
   sql: SqlConnection,
   userId: string,
   { id, startT, endT }: SavedSession,
 ): Promise<DecodedTrack> {
   const { pauses, trim, track } = await getRoute(sql, userId, id);
-  if (track === null) return { recording: null, route: [] };
-  const recording = { startT, endT, pauses, trim, points: decodeTrack(track) };
+  const points = track && decodePoints(track);
+  if (points === null) return { recording: null, route: [] };
+  const recording = { startT, endT, pauses, trim, points };
   // The stored segments and statistics stand; only the filtered points are derived again.
   return { recording, route: analyzeSession(recording, createTrailIndex([])).route };
 }
