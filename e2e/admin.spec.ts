@@ -44,6 +44,30 @@ test('the app shows the lift, bulletin and price that an operator changes', asyn
   await expect(page.getByRole('dialog')).toContainText('€3.70');
 });
 
+test('an operator adds a resort that the app finds by its other name', async ({ admin, phone }) => {
+  const values = {
+    Name: 'Alpe di Siusi',
+    Id: 'alpe-di-siusi',
+    'Other names': 'Seiser Alm',
+    Valley: 'Valle Isarco',
+    Latitude: '46.5417',
+    Longitude: '11.6261',
+  };
+  await admin.signIn();
+  await admin.openPage('Resorts');
+  await admin.pressButton('Add resort');
+
+  for (const [label, value] of Object.entries(values)) {
+    await admin.page.getByLabel(label, { exact: true }).fill(value);
+  }
+  await admin.pressButton('Save');
+  await expect(admin.getRow('Alpe di Siusi')).toBeVisible();
+
+  await phone.launch();
+  await phone.page.getByPlaceholder('Search resort or valley').fill('seiser');
+  await expect(phone.page.getByRole('button', { name: /^Alpe di Siusi/ })).toBeVisible();
+});
+
 test('an operator closes several slopes at once', async ({ admin }) => {
   await admin.signIn();
   await admin.openPage('Slopes');

@@ -74,7 +74,11 @@ function createTheme(mode: 'dark' | 'light', colors: typeof DARK_COLORS): RaThem
       warning: { main: colors.warning },
       error: { main: colors.error, dark: colors.error },
       background: { default: colors.background, paper: colors.surface },
-      text: { primary: colors.onSurface, secondary: colors.onSurfaceVariant },
+      text: {
+        primary: colors.onSurface,
+        secondary: colors.onSurfaceVariant,
+        disabled: colors.onSurfaceVariant,
+      },
       divider: colors.outline,
       action: { selected: colors.primaryContainer },
     },

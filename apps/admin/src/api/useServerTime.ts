@@ -1,8 +1,14 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useGetIdentity } from 'react-admin';
 
-/** The server's time when the component mounted. Validity and staleness follow its clock. */
+const UPDATE_INTERVAL_MS = 60_000;
+
+/** The server's time, to the minute. Validity and staleness follow its clock. */
 export function useServerTime(): number {
-  const [mountedT] = useState(Date.now);
-  return mountedT + (useGetIdentity().identity?.clockOffsetMs ?? 0);
+  const [browserT, setBrowserT] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setBrowserT(Date.now()), UPDATE_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+  return browserT + (useGetIdentity().identity?.clockOffsetMs ?? 0);
 }

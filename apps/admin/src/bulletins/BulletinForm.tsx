@@ -5,7 +5,7 @@ import {
 } from '@traccia/domain/conditions';
 import { bulletinInputSchema, type OperatorBulletin } from '@traccia/domain/operators';
 import { addHours, startOfMinute } from 'date-fns';
-import { useMemo, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { AutocompleteArrayInput, SelectArrayInput, TextInput } from 'react-admin';
 import { useServerTime } from '../api/useServerTime';
 import { FormPage } from '../components/FormPage';
@@ -70,17 +70,15 @@ export function BulletinForm(): ReactElement {
     name: `${resortNames.join(', ')} (${id})`,
   }));
   const t = useServerTime();
-  const defaultValues = useMemo(
-    () => ({
-      regionIds: [],
-      ratings: [WHOLE_DAY_AT_ANY_ELEVATION],
-      problems: [],
-      sourceUrl: null,
-      validFrom: startOfMinute(t).toISOString(),
-      validUntil: addHours(startOfMinute(t), DEFAULT_VALIDITY_HOURS).toISOString(),
-    }),
-    [t],
-  );
+  // New default values would reset the form, so they are fixed when it opens.
+  const [defaultValues] = useState(() => ({
+    regionIds: [],
+    ratings: [WHOLE_DAY_AT_ANY_ELEVATION],
+    problems: [],
+    sourceUrl: null,
+    validFrom: startOfMinute(t).toISOString(),
+    validUntil: addHours(startOfMinute(t), DEFAULT_VALIDITY_HOURS).toISOString(),
+  }));
 
   return (
     <FormPage

@@ -21,6 +21,9 @@ export function EmptyState({ message, children }: EmptyStateProps): ReactElement
   );
 }
 
+/** Replaces react-admin's error notification on a page that shows an `ErrorState`. */
+export function skipErrorNotification(): void {}
+
 export function ErrorState({
   error,
   onRetry,

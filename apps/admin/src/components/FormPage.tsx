@@ -19,7 +19,7 @@ import type { FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { DeleteButton } from './DeleteButton';
 import { describeIssue } from './describeIssue';
-import { ErrorState } from './EmptyState';
+import { ErrorState, skipErrorNotification } from './EmptyState';
 import { ListSkeleton } from './ListPage';
 import { PageHeader } from './PageHeader';
 
@@ -106,7 +106,7 @@ export function FormPage(props: FormPageProps): ReactElement {
     <EditBase
       mutationMode="pessimistic"
       mutationOptions={mutationOptions}
-      queryOptions={{ refetchOnWindowFocus: false }}
+      queryOptions={{ refetchOnWindowFocus: false, onError: skipErrorNotification }}
       redirectOnError={false}
     >
       <StoredRecordForm {...props} />

@@ -9,7 +9,7 @@ import {
   useListContext,
   type ListBaseProps,
 } from 'react-admin';
-import { EmptyState, ErrorState } from './EmptyState';
+import { EmptyState, ErrorState, skipErrorNotification } from './EmptyState';
 import { PageHeader } from './PageHeader';
 
 const PAGE_SIZE = 100;
@@ -83,7 +83,7 @@ export function ListPage(props: ListPageProps): ReactElement {
     ...listProps
   } = props;
   return (
-    <ListBase perPage={PAGE_SIZE} {...listProps}>
+    <ListBase perPage={PAGE_SIZE} queryOptions={{ onError: skipErrorNotification }} {...listProps}>
       <PageHeader
         title={title}
         description={description}

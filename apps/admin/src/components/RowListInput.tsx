@@ -2,14 +2,20 @@ import AddIcon from '@mui/icons-material/AddRounded';
 import CloseIcon from '@mui/icons-material/CloseRounded';
 import { Box, Button, FormHelperText, IconButton, Stack } from '@mui/material';
 import type { ReactElement, ReactNode } from 'react';
-import { useFieldArray, useFormState, type FieldError, type FieldValues } from 'react-hook-form';
+import {
+  useFieldArray,
+  useFormContext,
+  useFormState,
+  type FieldError,
+  type FieldValues,
+} from 'react-hook-form';
 
 interface RowListInputProps {
   source: string;
   /** Singular and lowercase. */
   noun: string;
   /** Returns the values of a new row. */
-  createRow: (rowCount: number) => FieldValues;
+  createRow: (lastRow: FieldValues | undefined) => FieldValues;
   /** `rowSource` is the prefix of the row's sources, such as `offers.2`. */
   renderRow: (rowSource: string) => ReactNode;
 }
@@ -22,6 +28,7 @@ export function RowListInput({
   renderRow,
 }: RowListInputProps): ReactElement {
   const { fields, append, remove } = useFieldArray({ name: source });
+  const { getValues } = useFormContext();
   const error = useFormState({ name: source }).errors[source] as FieldError | undefined;
   const errorMessage = error?.root?.message ?? error?.message;
 
@@ -52,7 +59,7 @@ export function RowListInput({
       {errorMessage && <FormHelperText error>{errorMessage}</FormHelperText>}
       <Button
         startIcon={<AddIcon />}
-        onClick={() => append(createRow(fields.length))}
+        onClick={() => append(createRow(getValues(source).at(-1)))}
         sx={{ mt: 1 }}
       >
         Add {noun}

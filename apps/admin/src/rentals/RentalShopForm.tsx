@@ -112,10 +112,9 @@ export function RentalShopForm(): ReactElement {
         <RowListInput
           source="openingHours"
           noun="period"
-          createRow={(rowCount) => ({
-            weekday: (rowCount % 7) + 1,
-            opens: '08:30',
-            closes: '18:00',
+          createRow={(lastRow = { weekday: 0, opens: '08:30', closes: '18:00' }) => ({
+            ...lastRow,
+            weekday: (lastRow.weekday % 7) + 1,
           })}
           renderRow={(row) => <OpeningPeriodInputs row={row} />}
         />

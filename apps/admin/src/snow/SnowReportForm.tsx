@@ -1,5 +1,5 @@
 import { snowReportInputSchema } from '@traccia/domain/operators';
-import { addDays, format } from 'date-fns';
+import { addDays, format, parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
 import { DateInput, NumberInput } from 'react-admin';
 import { useServerTime } from '../api/useServerTime';
@@ -34,8 +34,8 @@ export function SnowReportForm(): ReactElement {
         <RowListInput
           source="forecast"
           noun="day"
-          createRow={(rowCount) => ({
-            date: format(addDays(t, rowCount), 'yyyy-MM-dd'),
+          createRow={(lastRow) => ({
+            date: format(lastRow?.date ? addDays(parseISO(lastRow.date), 1) : t, 'yyyy-MM-dd'),
             snowCm: 0,
           })}
           renderRow={(row) => (

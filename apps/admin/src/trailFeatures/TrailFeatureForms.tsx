@@ -1,6 +1,6 @@
 import { liftInputSchema, slopeInputSchema } from '@traccia/domain/operators';
 import type { ReactElement } from 'react';
-import { SelectInput, TextInput } from 'react-admin';
+import { TextInput } from 'react-admin';
 import { FormPage } from '../components/FormPage';
 import { FormSection, InputRow } from '../components/FormSection';
 import { ChoiceInput, createChoices } from '../components/inputs';
@@ -27,11 +27,12 @@ export function SlopeForm(): ReactElement {
       <FormSection title="Slope" hint={HINT}>
         <InputRow>
           <TextInput source="name" label="Name" />
-          <SelectInput
+          <ChoiceInput
             source="difficulty"
             label="Difficulty"
             choices={createChoices(DIFFICULTY_LABELS)}
-            emptyText="Unrated"
+            format={(difficulty) => difficulty ?? 'unrated'}
+            parse={(choice) => (choice === 'unrated' ? null : choice)}
           />
         </InputRow>
       </FormSection>

@@ -8,6 +8,7 @@ import { ScopedListPage } from '../components/ScopedListPage';
 import { TitleCell } from '../components/TitleCell';
 import { formatMeters } from '../format';
 import { SLOPE_COLORS } from '../theme';
+import { PageCheckbox, RowCheckbox } from './SelectionCheckboxes';
 import { DIFFICULTY_LABELS, LIFT_TYPE_LABELS } from './labels';
 import { BulkStatusBar, StatusToggle } from './StatusControls';
 
@@ -20,20 +21,24 @@ function FeatureTable({ categoryColumn }: { categoryColumn: ReactNode }): ReactE
   useEffect(() => clearSelection(), [filterValues.resortId]);
 
   return (
-    <DataTable rowClick="edit" bulkActionsToolbar={<BulkStatusBar />}>
-      <Column
-        source="name"
-        render={({ name, id }) => <TitleCell title={name ?? 'Unnamed'} detail={id} />}
-      />
-      {categoryColumn}
-      <Column source="lengthM" label="Length" render={({ lengthM }) => formatMeters(lengthM)} />
-      <Column
-        source="statusReportedAt"
-        label="Reported"
-        render={({ statusReportedAt }) => <ReportAge kind="liftStatus" at={statusReportedAt} />}
-      />
-      <Column source="open" label="Status" field={StatusToggle} />
-    </DataTable>
+    <>
+      <BulkStatusBar />
+      <DataTable rowClick="edit" bulkActionButtons={false}>
+        <Column label={<PageCheckbox />} field={RowCheckbox} padding="checkbox" />
+        <Column
+          source="name"
+          render={({ name, id }) => <TitleCell title={name ?? 'Unnamed'} detail={id} />}
+        />
+        {categoryColumn}
+        <Column source="lengthM" label="Length" render={({ lengthM }) => formatMeters(lengthM)} />
+        <Column
+          source="statusReportedAt"
+          label="Reported"
+          render={({ statusReportedAt }) => <ReportAge kind="liftStatus" at={statusReportedAt} />}
+        />
+        <Column source="open" label="Status" field={StatusToggle} />
+      </DataTable>
+    </>
   );
 }
 
@@ -66,7 +71,7 @@ function DifficultyLabel({ difficulty }: Pick<OperatorSlope, 'difficulty'>): Rea
           bgcolor,
         }}
       />
-      {difficulty ? DIFFICULTY_LABELS[difficulty] : 'Unrated'}
+      {DIFFICULTY_LABELS[difficulty ?? 'unrated']}
     </Stack>
   );
 }

@@ -7,9 +7,10 @@ export const LIFT_TYPE_LABELS: Record<LiftType, string> = {
   drag: 'Surface lift',
 };
 
-export const DIFFICULTY_LABELS: Record<Difficulty, string> = {
+export const DIFFICULTY_LABELS: Record<Difficulty | 'unrated', string> = {
   green: 'Green',
   blue: 'Blue',
   red: 'Red',
   black: 'Black',
+  unrated: 'Unrated',
 };

@@ -118,6 +118,14 @@ describe('reports', () => {
     expect(reportedAt).toBe('2027-01-15T17:00:00.000Z');
   });
 
+  it('rejects a snow forecast that repeats a date', async () => {
+    const forecast = [5, 8].map((snowCm) => ({ date: '2027-01-16', snowCm }));
+
+    const response = await operator.post('/operator/snow-reports', { ...SNOW_REPORT, forecast });
+
+    expect(response.json().message).toContain('Each date must appear once');
+  });
+
   it("shows a bulletin at its region's resort", async () => {
     await operator.post('/operator/bulletins', BULLETIN);
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DUPLICATE_DATE_MESSAGE, hasUniqueDates } from './uniqueDates';
 
 const depthSchema = z.number().int().min(0).max(2000);
 
@@ -8,7 +9,10 @@ export const snowReportSchema = z.object({
   summitCm: depthSchema,
   fresh24hCm: depthSchema,
   /** Dates are in the resort's time zone. */
-  forecast: z.array(z.object({ date: z.iso.date(), snowCm: z.number().min(0).max(500) })).max(16),
+  forecast: z
+    .array(z.object({ date: z.iso.date(), snowCm: z.number().min(0).max(500) }))
+    .max(16)
+    .refine(hasUniqueDates, DUPLICATE_DATE_MESSAGE),
   reportedAt: z.iso.datetime({ offset: true }),
 });
 export type SnowReport = z.infer<typeof snowReportSchema>;

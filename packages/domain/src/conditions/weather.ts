@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DUPLICATE_DATE_MESSAGE, hasUniqueDates } from './uniqueDates';
 
 export const weatherPointSchema = z.enum(['base', 'summit']);
 export type WeatherPoint = z.infer<typeof weatherPointSchema>;
@@ -55,7 +56,7 @@ export type DailyWeather = z.infer<typeof dailyWeatherSchema>;
 export const weatherSchema = z.object({
   current: currentWeatherSchema,
   hourly: z.array(hourlyWeatherSchema).max(168),
-  daily: z.array(dailyWeatherSchema).max(16),
+  daily: z.array(dailyWeatherSchema).max(16).refine(hasUniqueDates, DUPLICATE_DATE_MESSAGE),
   /** When the operator's feed obtained the forecast. */
   fetchedAt: z.iso.datetime({ offset: true }),
 });

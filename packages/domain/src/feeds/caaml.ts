@@ -35,7 +35,7 @@ function createKeySchema<Key extends string>(mapping: Record<Key, unknown>): z.Z
 }
 
 const timeSchema = z.iso.datetime({ offset: true });
-const textSchema = z.string().max(20_000).optional();
+const textSchema = z.string().max(20_000).nullish();
 const wordingSchema = z.object({ highlights: textSchema, comment: textSchema }).optional();
 const boundSchema = z
   .string()
@@ -67,7 +67,7 @@ const caamlBulletinSchema = z.object({
     .array(
       scopeSchema.extend({
         problemType: createKeySchema(PROBLEM_TYPES),
-        aspects: z.array(z.union([compassDirectionSchema, z.literal('n/a')])).optional(),
+        aspects: z.array(z.enum([...compassDirectionSchema.options, 'n/a'])).optional(),
       }),
     )
     .optional(),
@@ -102,7 +102,7 @@ function convertScope(scope: z.infer<typeof scopeSchema>): Omit<DangerRating, 'd
 }
 
 /** `<br/>` is the only markup that CAAML allows. Everything else stays literal text. */
-function joinWording(parts: (string | undefined)[], separator: string): string {
+function joinWording(parts: (string | null | undefined)[], separator: string): string {
   const distinctParts = [...new Set(parts)].filter(Boolean);
   return distinctParts.join(separator).replace(/<br\s*\/?>/gi, '\n');
 }

@@ -46,10 +46,11 @@ const DIFFICULTIES = new Map<string, Difficulty>([
 const OFF_PISTE_DIFFICULTIES = ['freeride', 'extreme'];
 
 const idSchema = z.union([z.string(), z.number()]).transform(String);
+/** Normalised, since the ways of a slope are joined by comparing their names. */
 const optionalTextSchema = z
   .string()
   .nullish()
-  .transform((text) => text?.trim() || null);
+  .transform((text) => text?.normalize().replace(/\s+/g, ' ').trim() || null);
 
 const positionSchema = z.tuple(
   [z.number().min(-180).max(180), z.number().min(-90).max(90)],

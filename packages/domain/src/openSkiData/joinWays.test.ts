@@ -21,6 +21,13 @@ describe('joinWays', () => {
     expect(getJoinedIds(createWay('a', 0, 5), createWay('b', 5.4, 10))).toEqual(['a+b']);
   });
 
+  it('joins ways whose names differ in Unicode form and spacing', () => {
+    const upper = createWay('a', 0, 5, { name: 'Pré da Peres' });
+    const lower = createWay('b', 5, 10, { name: 'Pre\u0301\u00a0da  Peres' });
+
+    expect(getJoinedIds(upper, lower)).toEqual(['a+b']);
+  });
+
   it('keeps distant slopes with the same number apart', () => {
     const numbered = { name: null, ref: '7' };
 
