@@ -4,7 +4,7 @@ import { createTemporaryDatabase, type TemporaryDatabase } from '../../dev/api/d
 import { loadDevClock } from '../../dev/api/devClock';
 import { startDevApi } from '../../dev/api/startDevApi';
 import { createDatabase } from '@traccia/api/src/db/database';
-import { buildAdminTool } from './buildAdminTool';
+import { buildAdminTool } from '../../dev/tools/buildAdminTool';
 import { exportPreview } from './exportPreview';
 
 const DAY_MS = 86_400_000;

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { build } from 'vite';
-import { REPOSITORY_DIRECTORY } from '../../dev/environment';
+import { REPOSITORY_DIRECTORY } from '../environment';
 
 /** Resolves the directory of a production build. */
 export async function buildAdminTool(): Promise<string> {
