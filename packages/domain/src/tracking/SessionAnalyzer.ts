@@ -1,4 +1,4 @@
-import { calculateRecordingS, overlapsPause } from './pauses';
+import { Pauses } from './Pauses';
 import { MeasuredTrack } from './points/MeasuredTrack';
 import { findResortId } from './resort';
 import { classifyWaypoints } from './segments/classifyWaypoints';
@@ -54,7 +54,7 @@ function sortByTime(points: readonly TrackPoint[]): readonly TrackPoint[] {
  */
 export class SessionAnalyzer {
   private readonly track: MeasuredTrack;
-  private readonly pauses: TimeRange[] = [];
+  private readonly pauses = new Pauses();
   private readonly settledSegments: MeasuredSegment[] = [];
   private settledStats = EMPTY_STATS;
   /** Indexes of waypoints. */
@@ -65,26 +65,25 @@ export class SessionAnalyzer {
     private readonly startT: number,
     private readonly trailIndex: TrailIndex,
   ) {
-    this.track = new MeasuredTrack(trailIndex);
+    this.track = new MeasuredTrack(trailIndex, this.pauses);
   }
 
   /** `points` can be in any order. Those older than the session or inside a pause are dropped. */
   addPoints(points: readonly TrackPoint[]): void {
     this.track.reserve(points.length);
     for (const point of sortByTime(points)) {
-      if (point.t >= this.startT && !overlapsPause(point.t, point.t, this.pauses))
-        this.track.addPoint(point);
+      if (point.t < this.startT || this.pauses.overlaps(point.t, point.t)) continue;
+      this.track.addPoint(point);
     }
   }
 
   /** To restore a session, call `pause` and `resume` for each pause and then add the points. */
   pause(t: number): void {
-    if (this.pauses.at(-1)?.endT !== Infinity) this.pauses.push({ startT: t, endT: Infinity });
+    this.pauses.start(t);
   }
 
   resume(t: number): void {
-    const lastPause = this.pauses.at(-1);
-    if (lastPause?.endT === Infinity) lastPause.endT = t;
+    this.pauses.end(t);
   }
 
   getSnapshot(nowT: number): LiveSnapshot {
@@ -94,8 +93,7 @@ export class SessionAnalyzer {
     const isLastRun = ({ segment }: MeasuredSegment): boolean =>
       segment.type === 'run' && segment !== currentSegment;
     const lastRun = openSegments.findLast(isLastRun) ?? this.settledSegments.findLast(isLastRun);
-    const hasSpeed =
-      lastPoint && nowT - lastPoint.t <= MAX_SPEED_AGE_MS && this.pauses.at(-1)?.endT !== Infinity;
+    const hasSpeed = lastPoint && nowT - lastPoint.t <= MAX_SPEED_AGE_MS && !this.pauses.isPaused;
     return {
       stats: this.calculateStats(openSegments, nowT),
       currentSpeedKmh: hasSpeed ? samples.speedsKmh[samples.length - 1]! : 0,
@@ -108,7 +106,7 @@ export class SessionAnalyzer {
 
   /** Every kept point, with its smoothed altitude and its speed. */
   createRoute(): RoutePoint[] {
-    this.track.update(this.pauses);
+    this.track.update();
     return this.track.samples.createRoute();
   }
 
@@ -132,7 +130,7 @@ export class SessionAnalyzer {
 
   /** Processes the points added since the last call, and returns the open segments. */
   private update(): MeasuredSegment[] {
-    this.track.update(this.pauses);
+    this.track.update();
     while (this.nextCheckpoint < this.track.settledWaypointCount) this.settleSegments();
     const { waypoints } = this.track;
     return this.classifyOpenRange(waypoints.length - 1).map((span) =>
@@ -167,7 +165,7 @@ export class SessionAnalyzer {
   private calculateStats(openSegments: readonly MeasuredSegment[], endT: number): SessionStats {
     return {
       ...addSegmentStats(this.settledStats, openSegments),
-      durationS: calculateRecordingS(this.getTimeRange(endT), this.pauses),
+      durationS: this.pauses.calculateRecordingS(this.getTimeRange(endT)),
     };
   }
 

@@ -41,6 +41,10 @@ interface Replay {
   setRate(rate: PlaybackRate): void;
 }
 
+function getDefaultRate(runStartT: number | undefined): PlaybackRate {
+  return runStartT === undefined ? 60 : 10;
+}
+
 function usePlayback(store: ReplayStore, rate: PlaybackRate): void {
   const isAdvancing = useStore(store, ({ isPlaying, isScrubbing }) => isPlaying && !isScrubbing);
   useEffect(() => {
@@ -61,8 +65,8 @@ function usePlayback(store: ReplayStore, rate: PlaybackRate): void {
 export function useReplay(day: LoadedDay, initialRunStartT: number | undefined): Replay | null {
   // A sync reloads the day, which must not restart the replay.
   const [sessions] = useState(day.sessions);
-  const [runStartT, selectRun] = useState(initialRunStartT);
-  const [rate, setRate] = useState<PlaybackRate>(initialRunStartT === undefined ? 60 : 10);
+  const [runStartT, setRunStartT] = useState(initialRunStartT);
+  const [rate, setRate] = useState(getDefaultRate(initialRunStartT));
   const isMotionReduced = useReducedMotion();
 
   const { timeline, store, bounds, runs } = useMemo(() => {
@@ -78,6 +82,11 @@ export function useReplay(day: LoadedDay, initialRunStartT: number | undefined):
   const player = useMemo(() => timeline && { timeline, store }, [timeline, store]);
   const trailMaps = useNearbyTrailMaps(timeline?.keyframes[0]?.point ?? null);
   usePlayback(store, rate);
+
+  function selectRun(startT: number | undefined): void {
+    setRunStartT(startT);
+    setRate(getDefaultRate(startT));
+  }
 
   const { timeZone } = sessions[0]!;
   return (

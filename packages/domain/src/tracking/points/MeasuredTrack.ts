@@ -1,5 +1,6 @@
+import type { Pauses } from '../Pauses';
 import type { TrailIndex } from '../trailIndex/TrailIndex';
-import type { TimeRange, TrackPoint } from '../types';
+import type { TrackPoint } from '../types';
 import { PointFilter } from './PointFilter';
 import { LOOKAHEAD_MS, Samples } from './Samples';
 import { createWaypoint, isNextWaypoint, type Waypoint } from './waypoints';
@@ -15,7 +16,10 @@ export class MeasuredTrack {
   private settledSampleCount = 0;
   settledWaypointCount = 0;
 
-  constructor(private readonly trailIndex: TrailIndex) {}
+  constructor(
+    private readonly trailIndex: TrailIndex,
+    private readonly pauses: Pauses,
+  ) {}
 
   get lastPoint(): TrackPoint | null {
     return this.filter.lastPoint;
@@ -30,8 +34,8 @@ export class MeasuredTrack {
     this.filter.addPoint(point);
   }
 
-  update(pauses: readonly TimeRange[]): void {
-    this.samples.measureFrom(this.settledSampleCount, pauses);
+  update(): void {
+    this.samples.measureFrom(this.settledSampleCount, this.pauses);
     this.updateWaypoints();
     this.settleResults();
   }

@@ -1,5 +1,5 @@
-import { overlapsPause } from '../pauses';
-import type { RoutePoint, TimeRange } from '../types';
+import type { Pauses } from '../Pauses';
+import type { RoutePoint } from '../types';
 import { smoothAltitude } from './altitude';
 import { growColumn } from './columns';
 import type { KeptPoints } from './KeptPoints';
@@ -34,7 +34,7 @@ export class Samples {
   }
 
   /** Measures the kept points from `start` on, replacing any earlier results for them. */
-  measureFrom(start: number, pauses: readonly TimeRange[]): void {
+  measureFrom(start: number, pauses: Pauses): void {
     const { length } = this.kept;
     this.altitudesM = growColumn(this.altitudesM, length);
     this.speedsKmh = growColumn(this.speedsKmh, length);
@@ -87,12 +87,12 @@ export class Samples {
     });
   }
 
-  private measureStep(index: number, pauses: readonly TimeRange[]): void {
+  private measureStep(index: number, pauses: Pauses): void {
     if (index === 0) return this.addStep('gap', 0, 0, 0);
     const { kept } = this;
     const stepM = kept.getPathM(index - 1, index);
     const stepMs = kept.getDurationMs(index - 1, index);
-    if (overlapsPause(kept.times[index - 1]!, kept.times[index]!, pauses)) {
+    if (pauses.overlaps(kept.times[index - 1]!, kept.times[index]!)) {
       return this.addStep(stepM > MAX_PAUSE_STEP_M ? 'break' : 'gap', 0, 0, 0);
     }
     if (exceedsJumpSpeed(stepM, stepMs) || stepM > MAX_STEP_M) {
