@@ -58,7 +58,7 @@ describe('writeWorkout', () => {
       startDate,
       endDate,
       { distance: 42_300 },
-      { HKSyncIdentifier: 's1', HKSyncVersion: 1 },
+      { HKMetadataKeySyncIdentifier: 's1', HKMetadataKeySyncVersion: 1 },
     );
   });
 
@@ -70,7 +70,7 @@ describe('writeWorkout', () => {
       42_300,
       startDate,
       endDate,
-      { HKSyncIdentifier: 's1-distance', HKSyncVersion: 1 },
+      { HKMetadataKeySyncIdentifier: 's1-distance', HKMetadataKeySyncVersion: 1 },
     );
   });
 
@@ -91,8 +91,8 @@ describe('deleteWorkout', () => {
   it('deletes the workout and the sample by sync identifier', async () => {
     await createHealthKitStore().deleteWorkout('s1');
     expect(library.deleteObjects.mock.calls).toEqual([
-      [WORKOUT_TYPE, { metadata: { withMetadataKey: 'HKSyncIdentifier', value: 's1' } }],
-      [DISTANCE_TYPE, { metadata: { withMetadataKey: 'HKSyncIdentifier', value: 's1-distance' } }],
+      [WORKOUT_TYPE, { metadata: { withMetadataKey: 'HKMetadataKeySyncIdentifier', value: 's1' } }],
+      [DISTANCE_TYPE, { metadata: { withMetadataKey: 'HKMetadataKeySyncIdentifier', value: 's1-distance' } }],
     ]);
   });
 });

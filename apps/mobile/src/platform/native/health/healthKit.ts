@@ -25,7 +25,7 @@ function canWrite(type: SampleType): boolean {
 async function deleteSample(type: SampleType, recordId: string): Promise<void> {
   if (canWrite(type)) {
     await deleteObjects(type, {
-      metadata: { withMetadataKey: 'HKSyncIdentifier', value: recordId },
+      metadata: { withMetadataKey: 'HKMetadataKeySyncIdentifier', value: recordId },
     });
   }
 }

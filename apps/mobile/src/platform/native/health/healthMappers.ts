@@ -12,14 +12,14 @@ export function getDistanceRecordId(sessionId: string): string {
 }
 
 /**
- * The library hands metadata keys to HealthKit unchanged, so these are the raw values of
- * `HKMetadataKeySyncIdentifier` and `HKMetadataKeySyncVersion`.
+ * The library hands metadata keys to HealthKit unchanged. The raw values of these two constants
+ * equal their names, as Health exports show, although the library's types shorten them.
  */
 export function toHealthKitMetadata(recordId: string): {
-  HKSyncIdentifier: string;
-  HKSyncVersion: number;
+  HKMetadataKeySyncIdentifier: string;
+  HKMetadataKeySyncVersion: number;
 } {
-  return { HKSyncIdentifier: recordId, HKSyncVersion: 1 };
+  return { HKMetadataKeySyncIdentifier: recordId, HKMetadataKeySyncVersion: 1 };
 }
 
 function toIntervalRecord(
