@@ -1,5 +1,6 @@
 import type { GeoBounds, GeoPoint } from '@traccia/domain/geo';
 import {
+  Fragment,
   type ReactElement,
   useEffect,
   useEffectEvent,
@@ -8,7 +9,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { PixelRatio, Platform, StyleSheet } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
 import MapView, {
   type LatLng,
   type MapPressEvent,
@@ -64,10 +65,11 @@ function fitMapToBounds(map: MapView | null, bounds: GeoBounds, animated: boolea
 function GoogleMapView({ ref, ...props }: MapViewProps): ReactElement {
   const { isInteractive = true } = props;
   const mapRef = useRef<MapView>(null);
-  const [isMapReady, setIsMapReady] = useState(false);
+  // Android recreates the map, and reports it ready again, each time that its screen reappears.
+  const [readyCount, setReadyCount] = useState(0);
   const [hasLayout, setHasLayout] = useState(false);
-  // On Android, padding needs the map and fitting needs a size. Either throws without.
-  const canMoveCamera = isMapReady && hasLayout;
+  // On Android, fitting a map without a size throws.
+  const canMoveCamera = readyCount > 0 && hasLayout;
 
   useImperativeHandle(ref, () => ({
     fitBounds(bounds) {
@@ -87,9 +89,9 @@ function GoogleMapView({ ref, ...props }: MapViewProps): ReactElement {
   }, [canMoveCamera]);
 
   function handlePress({ nativeEvent }: MapPressEvent): void {
-    // Android also reports a press on a line or a marker as a press on the map.
+    // The presses of lines and markers arrive here too, with another action or none.
     const action: string | undefined = nativeEvent.action;
-    if (action !== 'marker-press' && action !== 'polyline-press') props.onPress?.();
+    if (action === 'press') props.onPress?.();
   }
 
   return (
@@ -100,7 +102,8 @@ function GoogleMapView({ ref, ...props }: MapViewProps): ReactElement {
       customMapStyle={SNOW_MAP_STYLE}
       userInterfaceStyle="light"
       initialRegion={toRegion(props.initialBounds)}
-      mapPadding={canMoveCamera ? props.padding : undefined}
+      // Set from the start: Android runs a camera command before the props of the same render.
+      mapPadding={props.padding}
       paddingAdjustmentBehavior="never"
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
@@ -112,12 +115,13 @@ function GoogleMapView({ ref, ...props }: MapViewProps): ReactElement {
       showsIndoors={false}
       accessibilityLabel={props.accessibilityLabel}
       onLayout={({ nativeEvent }) => setHasLayout(nativeEvent.layout.height > 0)}
-      onMapReady={() => setIsMapReady(true)}
+      onMapReady={() => setReadyCount((count) => count + 1)}
       onPress={handlePress}
       onRegionChangeStart={(_region, { isGesture }) => isGesture && props.onPan?.()}
       onRegionChangeComplete={(region) => props.onBoundsChange?.(toBounds(region))}
     >
-      {props.children}
+      {/* A recreated map restores each mounted line with its first coordinates and colour. */}
+      {readyCount > 0 && <Fragment key={readyCount}>{props.children}</Fragment>}
     </MapView>
   );
 }
@@ -131,7 +135,8 @@ function GoogleMapLine({ points, ...props }: MapLineProps): ReactElement {
       coordinates={coordinates}
       strokeColor={props.color}
       strokeWidth={props.width}
-      lineCap="round"
+      // Android draws the dashes of a line with round caps as dots.
+      lineCap={props.isDashed ? 'butt' : 'round'}
       lineJoin="round"
       lineDashPattern={props.isDashed ? DASH_PATTERN : undefined}
       zIndex={props.zIndex}
@@ -142,7 +147,7 @@ function GoogleMapLine({ points, ...props }: MapLineProps): ReactElement {
   );
 }
 
-function GoogleMapMarker({ contentKey = '', ...props }: MapMarkerProps): ReactElement {
+function BitmapMarker({ contentKey = '', ...props }: MapMarkerProps): ReactElement {
   // A marker is a bitmap, which the map redraws on every frame while `tracksViewChanges` is true.
   const [drawnContentKey, setDrawnContentKey] = useState<string | null>(null);
   useEffect(() => {
@@ -162,9 +167,15 @@ function GoogleMapMarker({ contentKey = '', ...props }: MapMarkerProps): ReactEl
       onPress={() => props.onPress?.()}
       testID={props.testID}
     >
-      {props.children}
+      {/* Android sizes the bitmap from the first native child, which flattening would change. */}
+      <View collapsable={false}>{props.children}</View>
     </Marker>
   );
+}
+
+/** Android reads a marker's `zIndex` only when it mounts. */
+function GoogleMapMarker(props: MapMarkerProps): ReactElement {
+  return <BitmapMarker key={props.zIndex} {...props} />;
 }
 
 export const nativeMap: MapComponents = {
