@@ -33,7 +33,7 @@ describe('before Start', () => {
     await renderApp(app, 'track');
 
     expect(await screen.findByText('You are at this resort')).toBeOnTheScreen();
-    expect(screen.getByText('Weak GPS')).toBeOnTheScreen();
+    expect(screen.getByLabelText('GPS signal is weak')).toBeOnTheScreen();
   });
 
   it('opens Sign in for a signed-out user', async () => {
@@ -119,6 +119,19 @@ describe('while recording', () => {
 
     expect(screen.getByTestId('route-tail').props.points).toHaveLength(3);
     expect(listMapProps().filter((props, index) => props !== propsBefore[index])).toHaveLength(0);
+  });
+
+  it('renders nothing for points that arrive in the background', async () => {
+    const app = await renderRecording();
+
+    const linesBefore = screen.getAllByTestId('run-line');
+    await act(async () => app.platform.lifecycle.setForeground(false));
+
+    await act(() => app.play(app.createSkiPoints({ runCount: 1 })));
+    expect(screen.getAllByTestId('run-line')).toHaveLength(linesBefore.length);
+
+    await act(async () => app.platform.lifecycle.setForeground(true));
+    expect(screen.getAllByTestId('run-line')).toHaveLength(linesBefore.length + 1);
   });
 
   it('leaves the map where the user has moved it', async () => {

@@ -25,8 +25,11 @@ export type RecordingStatus =
 export interface LiveState extends LiveSnapshot {
   /** The newest point from the phone, however inaccurate, and during a pause too. */
   lastReceivedPoint: TrackPoint | null;
-  /** The session up to the start of `tail`. It changes about twice a minute. */
-  overview: AnalyzedSession;
+  /**
+   * The session up to `tail`. The result changes about twice a minute, and is computed on demand
+   * because its cost grows with the day.
+   */
+  getOverview(): AnalyzedSession;
   tail: readonly TrackPoint[];
 }
 

@@ -1,12 +1,11 @@
 import type { SessionStats } from '@traccia/domain/tracking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { spacing } from '../../theme';
 import { Row, Stat } from '../ui';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 interface StatsGridProps {
   stats: SessionStats;
@@ -16,10 +15,10 @@ interface StatsGridProps {
 export function StatsGrid({ stats, testIDPrefix = 'stat' }: StatsGridProps): ReactElement {
   const { t } = useTranslation();
   const { formatHeight, formatNumber, formatSpeed, formatDistance } = useFormatters();
-  const largeSize = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 38 : 48;
+  const largeSize = useWindowSize().isNarrow ? 38 : 48;
   return (
     <View style={styles.grid}>
-      <Row align="flex-start">
+      <Row gap="xs" align="flex-start">
         <Stat
           label={t('session.stats.vertical')}
           {...formatHeight(stats.verticalM)}
@@ -42,7 +41,7 @@ export function StatsGrid({ stats, testIDPrefix = 'stat' }: StatsGridProps): Rea
           testID={`${testIDPrefix}-max-speed`}
         />
       </Row>
-      <Row align="flex-start">
+      <Row gap="xs" align="flex-start">
         <Stat
           label={t('session.stats.distance')}
           {...formatDistance(stats.distanceM)}
@@ -68,7 +67,7 @@ export function StatsGrid({ stats, testIDPrefix = 'stat' }: StatsGridProps): Rea
 
 const styles = StyleSheet.create({
   grid: { gap: spacing.md },
-  first: { flexGrow: 45, flexBasis: 0 },
+  first: { flexGrow: 43, flexBasis: 0 },
   second: { flexGrow: 22, flexBasis: 0 },
-  third: { flexGrow: 33, flexBasis: 0 },
+  third: { flexGrow: 35, flexBasis: 0 },
 });

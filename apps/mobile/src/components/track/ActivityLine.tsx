@@ -42,7 +42,9 @@ function CurrentActivity(): ReactElement {
   return (
     <>
       <Icon name={icon} color="primary" />
-      <Text variant="bodyStrong">{t('track.activity.run', { number: runCount })}</Text>
+      <Text variant="bodyStrong" numberOfLines={1} style={styles.runNumber}>
+        {t('track.activity.run', { number: runCount })}
+      </Text>
       {segment.slopeId !== null && <DifficultyDot difficulty={segment.difficulty} />}
       <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
         {segment.slopeName}
@@ -73,4 +75,8 @@ export function ActivityLine(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ activity: { flex: 1 }, name: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  activity: { flex: 1 },
+  runNumber: { flexShrink: 0 },
+  name: { flexShrink: 1 },
+});

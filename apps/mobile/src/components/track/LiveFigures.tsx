@@ -1,22 +1,20 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useLiveTime } from '../../hooks/track/useLiveTime';
 import { useRecordingState } from '../../hooks/track/useRecordingState';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { AltitudeProfile } from '../session/AltitudeProfile';
 import { createProfile, selectProfileSegments } from '../session/profileData';
 import { Row, Stat } from '../ui';
 import { getGpsQuality } from './gpsQuality';
 
-const SHORT_WINDOW_HEIGHT = 700;
-const NARROW_WINDOW_WIDTH = 360;
-
 export function LiveFigures(): ReactElement | null {
   const { t } = useTranslation();
   const { formatSpeed, formatHeight, formatDistance, formatNumber } = useFormatters();
-  const largeSize = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 50 : 66;
+  const largeSize = useWindowSize().isNarrow ? 50 : 66;
   const live = useRecordingState((state) => state.live);
   const isRecording = useRecordingState(({ status }) => status === 'recording');
   const nowT = useLiveTime();
@@ -73,8 +71,8 @@ export function LiveFigures(): ReactElement | null {
 
 /** Left out on a short phone, where the map needs the room. */
 export function LiveProfile(): ReactElement | null {
-  const isWindowShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
-  const overview = useRecordingState(({ live }) => live?.overview);
+  const isWindowShort = useWindowSize().isShort;
+  const overview = useRecordingState(({ live }) => live?.getOverview());
   const profile = useMemo(() => {
     if (!overview || overview.stats.runCount + overview.stats.liftCount === 0) return null;
     return createProfile([overview], selectProfileSegments(overview.segments));

@@ -1,8 +1,7 @@
-import type { GeoBounds } from '@traccia/domain/geo';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { calculateLiveBounds, useFollowingMap } from '../../hooks/track/useFollowingMap';
+import { useFollowingMap } from '../../hooks/track/useFollowingMap';
 import { useRecordingState } from '../../hooks/track/useRecordingState';
 import { useServices } from '../../hooks/useServices';
 import type { MapHandle } from '../../platform/map';
@@ -16,7 +15,7 @@ import { IconButton } from '../ui';
 import { MapPlaceholder } from './MapPlaceholder';
 
 function RouteOverview(): ReactElement | null {
-  const overview = useRecordingState(({ live }) => live?.overview);
+  const overview = useRecordingState(({ live }) => live?.getOverview());
   return overview ? <RouteLines sessions={[overview]} /> : null;
 }
 
@@ -56,15 +55,11 @@ function LivePhotoMarkers(): ReactElement {
 
 function FollowingMap({ footer }: { footer: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const { platform, recorder } = useServices();
+  const { platform } = useServices();
   const padding = useMapPadding();
   const mapRef = useRef<MapHandle>(null);
-  const [isFollowing, setIsFollowing] = useFollowingMap(mapRef);
+  const { initialBounds, isFollowing, setIsFollowing } = useFollowingMap(mapRef);
   const trailMaps = useRecordingState((state) => state.trailMaps);
-  const [initialBounds] = useState<GeoBounds | null>(() => {
-    const { live } = recorder.store.getState();
-    return live && calculateLiveBounds(live);
-  });
 
   return (
     <>
@@ -107,6 +102,7 @@ function FollowingMap({ footer }: { footer: ReactNode }): ReactElement {
 /** The route so far. `footer` floats along its bottom edge. */
 export function LiveMap({ footer }: { footer: ReactNode }): ReactElement {
   const hasPosition = useRecordingState(({ live }) => Boolean(live?.lastPoint));
+  // The first point mounts the map again, now with bounds to show.
   return <FollowingMap key={String(hasPosition)} footer={footer} />;
 }
 

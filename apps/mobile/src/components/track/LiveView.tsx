@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+
 import { useRecordingState } from '../../hooks/track/useRecordingState';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { LARGE_TOUCH_TARGET_SIZE } from '../../theme';
 import { MapAttribution } from '../map/MapAttribution';
 import { MapToolbar } from '../session/MapPanel';
@@ -14,16 +15,14 @@ import { LiveNotice } from './LiveNotice';
 import { TrackLayout } from './TrackLayout';
 import { GpsPill, SosPill } from './TrackPills';
 
-const NARROW_WINDOW_WIDTH = 360;
-
 type LiveStatus = 'recording' | 'paused' | 'interrupted';
 
 function StatusPill({ status }: { status: LiveStatus }): ReactElement {
   const { t } = useTranslation();
-  const isWindowNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isWindowNarrow = useWindowSize().isNarrow;
   const resortName = useRecordingState(
     ({ live, trailMaps }) =>
-      trailMaps.find(({ resortId }) => resortId === live?.overview.resortId)?.resortName,
+      trailMaps.find(({ resortId }) => resortId === live?.getOverview().resortId)?.resortName,
   );
   const label = t(`track.status.${status}`);
   return (

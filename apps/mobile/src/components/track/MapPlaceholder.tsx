@@ -25,7 +25,6 @@ export function MapPlaceholder(): ReactElement {
           </LinearGradient>
         </Defs>
         <Rect width={390} height={520} fill={`url(#${gradientId})`} />
-        <Circle cx={306} cy={172} r={24} fill={mapColors.highlight} />
         <Path d={FAR_RIDGE} fill={mapColors.background} />
         <Path d={FAR_RIDGE} fill={applyOpacity(mapColors.route, 0.32)} />
         <Path d={PEAK} fill={mapColors.casing} />

@@ -22,7 +22,7 @@ export function GpsPill({ point }: { point: TrackPoint | null }): ReactElement {
       icon="locate-outline"
       iconColor={GPS_COLORS[quality]}
       label={t(`track.gps.${quality}`)}
-      accessibilityLabel={t(quality === 'good' ? 'track.gps.goodLabel' : `track.gps.${quality}`)}
+      accessibilityLabel={t(`track.gps.labels.${quality}`)}
     />
   );
 }

@@ -2,22 +2,29 @@ import { calculateBounds, expandBounds, type GeoBounds, type GeoPoint } from '@t
 import { sliceRoute } from '@traccia/domain/tracking';
 import { useEffect, useState, type RefObject } from 'react';
 import type { MapHandle } from '../../platform/map';
-import type { LiveState } from '../../store/recordingStore';
+import type { RecordingState } from '../../store/recordingStore';
 import { useServices } from '../useServices';
+import { useWindowSize } from '../useWindowSize';
+import { useRecordingSubscription } from './useRecordingState';
 
-const VISIBLE_HISTORY_MS = 90 * 60_000;
+/** How much of the route the map fits. A short phone has room only for the current run. */
+const HISTORY_MS = { normal: 90 * 60_000, short: 2 * 60_000 };
 const MARGIN_M = 200;
 /** The map moves again when the skier comes this close to the edge of what it fitted. */
 const EDGE_DISTANCE_M = 80;
 
-/** The recent route and the current position. */
-export function calculateLiveBounds({ overview, lastPoint }: LiveState): GeoBounds | null {
-  if (!lastPoint) return null;
-  const recentRoute = sliceRoute(overview.route, {
-    startT: lastPoint.t - VISIBLE_HISTORY_MS,
-    endT: lastPoint.t,
-  });
-  const bounds = calculateBounds([...recentRoute, lastPoint]);
+interface FollowingMap {
+  /** `null` if the hook mounted before the first point. */
+  initialBounds: GeoBounds | null;
+  isFollowing: boolean;
+  setIsFollowing(isFollowing: boolean): void;
+}
+
+function calculateLiveBounds({ live }: RecordingState, historyMs: number): GeoBounds | null {
+  if (!live?.lastPoint) return null;
+  const { t } = live.lastPoint;
+  const recentRoute = sliceRoute(live.getOverview().route, { startT: t - historyMs, endT: t });
+  const bounds = calculateBounds([...recentRoute, live.lastPoint]);
   return bounds && expandBounds(bounds, MARGIN_M);
 }
 
@@ -28,26 +35,27 @@ function isInside({ lat, lon }: GeoPoint, bounds: GeoBounds): boolean {
 }
 
 /** Keeps the skier in view, without rendering, until the user moves the map. */
-export function useFollowingMap(
-  mapRef: RefObject<MapHandle | null>,
-): [boolean, (isFollowing: boolean) => void] {
+export function useFollowingMap(mapRef: RefObject<MapHandle | null>): FollowingMap {
   const { store } = useServices().recorder;
+  const subscribe = useRecordingSubscription();
+  const historyMs = useWindowSize().isShort ? HISTORY_MS.short : HISTORY_MS.normal;
+  const [initialBounds] = useState(() => calculateLiveBounds(store.getState(), historyMs));
   const [isFollowing, setIsFollowing] = useState(true);
 
   useEffect(() => {
     if (!isFollowing) return undefined;
     let innerBounds: GeoBounds | null = null;
     function keepSkierInView(): void {
-      const { live } = store.getState();
-      if (!live?.lastPoint || (innerBounds && isInside(live.lastPoint, innerBounds))) return;
-      const bounds = calculateLiveBounds(live);
+      const lastPoint = store.getState().live?.lastPoint;
+      if (lastPoint && innerBounds && isInside(lastPoint, innerBounds)) return;
+      const bounds = calculateLiveBounds(store.getState(), historyMs);
       if (!bounds) return;
       innerBounds = expandBounds(bounds, -EDGE_DISTANCE_M);
       mapRef.current?.fitBounds(bounds);
     }
     keepSkierInView();
-    return store.subscribe(keepSkierInView);
-  }, [isFollowing, mapRef, store]);
+    return subscribe(keepSkierInView);
+  }, [isFollowing, historyMs, mapRef, store, subscribe]);
 
-  return [isFollowing, setIsFollowing];
+  return { initialBounds, isFollowing, setIsFollowing };
 }

@@ -16,10 +16,15 @@ export const track = {
   },
   gps: {
     good: 'GPS',
-    goodLabel: 'GPS signal is good',
-    weak: 'Weak GPS',
-    searching: 'Finding GPS',
+    weak: 'Weak',
+    searching: 'GPS…',
     lost: 'No GPS',
+    labels: {
+      good: 'GPS signal is good',
+      weak: 'GPS signal is weak',
+      searching: 'Finding GPS',
+      lost: 'No GPS signal',
+    },
     lostNotice: 'No GPS position for {{age}}. Recording continues when the signal returns.',
     blockedNotice: 'Location is off, so nothing is being recorded.',
   },

@@ -18,10 +18,15 @@ export const track: Translations['track'] = {
   },
   gps: {
     good: 'GPS',
-    goodLabel: 'Il segnale GPS è buono',
-    weak: 'GPS debole',
-    searching: 'Cerco il GPS',
+    weak: 'Debole',
+    searching: 'GPS…',
     lost: 'No GPS',
+    labels: {
+      good: 'Il segnale GPS è buono',
+      weak: 'Il segnale GPS è debole',
+      searching: 'Ricerca del segnale GPS',
+      lost: 'Nessun segnale GPS',
+    },
     lostNotice:
       'Nessuna posizione GPS da {{age}}. La registrazione continua appena torna il segnale.',
     blockedNotice: 'La posizione è disattivata: non viene registrato nulla.',

@@ -1,4 +1,9 @@
-import { SessionAnalyzer, type TrackPoint, type TrailIndex } from '@traccia/domain/tracking';
+import {
+  SessionAnalyzer,
+  type AnalyzedSession,
+  type TrackPoint,
+  type TrailIndex,
+} from '@traccia/domain/tracking';
 import type { LiveState } from '../../store/recordingStore';
 import type { RecordingHeader } from './recordingHeader';
 
@@ -28,7 +33,7 @@ export class LiveAnalysis {
   addPoints(points: readonly TrackPoint[]): void {
     this.analyzer.addPoints(points);
     const { t } = points.at(-1)!;
-    const { overview, tail } = this.current;
+    const { getOverview, tail } = this.current;
     if (!tail[0] || t - tail[0].t >= OVERVIEW_INTERVAL_MS) {
       this.current = this.createState(t);
       return;
@@ -36,7 +41,7 @@ export class LiveAnalysis {
     const snapshot = this.analyzer.getSnapshot(t);
     const { lastPoint } = snapshot;
     const hasNewPoint = lastPoint !== null && lastPoint !== tail.at(-1);
-    this.current = { ...snapshot, overview, tail: hasNewPoint ? [...tail, lastPoint] : tail };
+    this.current = { ...snapshot, getOverview, tail: hasNewPoint ? [...tail, lastPoint] : tail };
   }
 
   pause(t: number): void {
@@ -51,9 +56,10 @@ export class LiveAnalysis {
 
   private createState(t: number): Omit<LiveState, 'lastReceivedPoint'> {
     const snapshot = this.analyzer.getSnapshot(t);
+    let overview: AnalyzedSession | undefined;
     return {
       ...snapshot,
-      overview: this.analyzer.getAnalysis(t),
+      getOverview: () => (overview ??= this.analyzer.getAnalysis(t)),
       tail: snapshot.lastPoint ? [snapshot.lastPoint] : [],
     };
   }

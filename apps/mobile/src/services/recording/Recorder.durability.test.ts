@@ -167,6 +167,7 @@ describe('after a kill', () => {
 describe('a full disk', () => {
   it('is reported once, while recording goes on', async () => {
     const app = await RecordingApp.createRecording();
+    await app.waitForTrailMaps();
     app.process.disk.keyValueStorage.writeError = DISK_FULL_ERROR;
 
     await app.play(app.createSkiPoints({ runCount: 2 }));
@@ -181,6 +182,7 @@ describe('a full disk', () => {
     const app = await RecordingApp.createRecording();
     const points = app.createSkiPoints({ runCount: 2 });
     await app.play(points.slice(0, 150));
+    await app.waitForTrailMaps();
     app.process.disk.keyValueStorage.writeError = DISK_FULL_ERROR;
     await app.play(points.slice(150, -1));
 

@@ -1,0 +1,9 @@
+import { useWindowDimensions } from 'react-native';
+
+const NARROW_WINDOW_WIDTH = 360;
+const SHORT_WINDOW_HEIGHT = 700;
+
+export function useWindowSize(): { isNarrow: boolean; isShort: boolean } {
+  const { width, height } = useWindowDimensions();
+  return { isNarrow: width < NARROW_WINDOW_WIDTH, isShort: height < SHORT_WINDOW_HEIGHT };
+}
