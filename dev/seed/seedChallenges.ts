@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { createChallenge } from '@traccia/api/src/challenges/service';
 import { settleChallenges } from '@traccia/api/src/challenges/settlement';
-import { getTrailMap } from '@traccia/api/src/resorts/trailMapRepository';
-import type { SessionRow } from '@traccia/api/src/sessions/repository';
+import { findTrack, type SessionRow } from '@traccia/api/src/sessions/repository';
 import { saveSession } from '@traccia/api/src/sessions/service';
 import type { SyncedSession } from '@traccia/domain/sessions';
-import { findBestResult, listResults, type ChallengeSubject } from '@traccia/domain/social';
+import { listResults, type ChallengeSubject } from '@traccia/domain/social';
+import { decodeTrack } from '@traccia/domain/tracking';
 import { FakePushSender } from '../api/FakePushSender';
 import { createSessionUpload } from '../sampleData/createSessionUpload';
-import { generateSkiDay } from '../sampleData/generateSkiDay';
 import type { SeedContext } from './SeedContext';
 import { findUserId } from './seedFriends';
 import { DEMO_USERNAME } from './testLogins';
@@ -21,22 +20,24 @@ function createPastContext(context: SeedContext, time: number): SeedContext {
   return { ...context, clock: { getTime: () => time }, pushSender: new FakePushSender() };
 }
 
-/** Uploads a friend's day at the resort of `demoSession`, `dayOffset` days after it. */
+/** Uploads the route of `demoSession` as a friend's, on another day and at another speed. */
 async function uploadFriendSession(
   context: SeedContext,
   userId: string,
   demoSession: SessionRow,
-  { dayOffset, speedOffsetKmh }: { dayOffset: number; speedOffsetKmh: number },
+  { dayOffset, speedFactor }: { dayOffset: number; speedFactor: number },
 ): Promise<SyncedSession> {
-  const day = generateSkiDay({
-    trailMap: await getTrailMap(context.db, demoSession.resortId!),
-    startT: demoSession.startedAt.getTime() + dayOffset * DAY_MS,
-    runCount: 10,
-    maxSpeedKmh: Math.round(demoSession.analysis.stats.maxSpeedKmh) + speedOffsetKmh,
-    intervalS: 3,
-  });
-  const pastContext = createPastContext(context, day.endT);
-  return saveSession(pastContext, context.log, userId, randomUUID(), createSessionUpload(day));
+  const demoStartT = demoSession.startedAt.getTime();
+  const startT = demoStartT + dayOffset * DAY_MS;
+  const track = await findTrack(context.db, demoSession.userId, demoSession.id);
+  const points = decodeTrack(track!).map((point) => ({
+    ...point,
+    t: startT + Math.round((point.t - demoStartT) / speedFactor),
+    speedMs: point.speedMs && point.speedMs * speedFactor,
+  }));
+  const endT = points.at(-1)!.t;
+  const upload = createSessionUpload({ startT, endT, points, pauses: [], trim: null });
+  return saveSession(createPastContext(context, endT), context.log, userId, randomUUID(), upload);
 }
 
 /** Sends the challenge at the end of `session`. */
@@ -49,17 +50,6 @@ async function sendChallenge(
   const pastContext = createPastContext(context, new Date(session.endedAt).getTime());
   const request = { friendId, sessionId: session.id, metric, slopeId };
   await createChallenge(pastContext, context.log, { id: randomUUID(), senderId }, request);
-}
-
-/** A slope that both skied, on which the friend was faster. */
-function findFasterSlope(
-  session: SyncedSession,
-  demoSession: SessionRow,
-): ChallengeSubject | undefined {
-  return listResults(session.analysis.segments).find((result) => {
-    const demoResult = findBestResult(demoSession.analysis.segments, result);
-    return result.metric === 'slopeTime' && demoResult !== null && result.value < demoResult.value;
-  });
 }
 
 /** Gives the demo login a challenge in every state. Runs after its days have been saved. */
@@ -77,7 +67,6 @@ export async function seedChallenges(context: SeedContext): Promise<void> {
     .selectFrom('sessions')
     .selectAll()
     .where('userId', '=', demoId)
-    .where('resortId', 'is not', null)
     .orderBy('startedAt', 'desc')
     .limit(5)
     .execute();
@@ -88,19 +77,19 @@ export async function seedChallenges(context: SeedContext): Promise<void> {
 
   // Lost.
   await sendChallenge(context, [demoId, lukasId], earlier, MAX_SPEED);
-  await uploadFriendSession(context, lukasId, earlier, { dayOffset: 1, speedOffsetKmh: 3 });
+  await uploadFriendSession(context, lukasId, earlier, { dayOffset: 1, speedFactor: 1.05 });
 
   // Won, and open with an unsuccessful attempt.
   const slowDay = await uploadFriendSession(context, matteoId, latest, {
     dayOffset: -2,
-    speedOffsetKmh: -3,
+    speedFactor: 0.94,
   });
   await sendChallenge(context, [matteoId, demoId], slowDay, MAX_SPEED);
   const fastDay = await uploadFriendSession(context, matteoId, latest, {
     dayOffset: -1,
-    speedOffsetKmh: 14,
+    speedFactor: 1.06,
   });
-  const slope = findFasterSlope(fastDay, latest);
+  const slope = listResults(fastDay.analysis.segments).find(({ metric }) => metric === 'slopeTime');
   if (slope) await sendChallenge(context, [matteoId, demoId], fastDay, slope);
   await db.transaction().execute((transaction) => settleChallenges(transaction, latest));
 

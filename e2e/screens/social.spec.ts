@@ -76,6 +76,12 @@ test('a new account', async ({ phone }) => {
 
   await phone.openLink('challenges/3f2b8c1e-5a47-4d09-9c3e-7b1a2d4e6f80');
   await captureText(phone, t('social.challenges.missingTitle'), 'challenge-missing');
+
+  await phone.signIn('giulia');
+  await phone.openLink('friends?section=friends');
+  await expect(page.getByText('massimiliano_dellago')).toBeVisible();
+  await phone.scrollBy(150);
+  await phone.capture('friends-long-username');
 });
 
 test('challenges', async ({ phone }) => {
