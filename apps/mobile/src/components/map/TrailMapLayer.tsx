@@ -8,7 +8,7 @@ const SIMPLIFICATION_TOLERANCE_M = 4;
 const DIMMED_OPACITY = 0.3;
 
 /** Lines that go over the trail map use a `zIndex` of 10 or more. */
-export const TRAIL_Z_INDEX = { casing: 1, slope: 2, lift: 3 };
+const TRAIL_Z_INDEX = { casing: 1, slope: 2, lift: 3 };
 
 const simplifiedLines = new WeakMap<GeoPoint[], GeoPoint[]>();
 

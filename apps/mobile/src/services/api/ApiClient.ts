@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { ApiError } from './ApiError';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 const errorBodySchema = z.object({ code: z.string(), message: z.string() });
 
@@ -31,19 +31,31 @@ interface ApiClientDependencies {
 export class ApiClient {
   constructor(private readonly dependencies: ApiClientDependencies) {}
 
-  requestJson<Schema extends z.ZodType>(method: Method, path: string, schema: Schema, options: RequestOptions = {}): Promise<z.output<Schema>> {
+  requestJson<Schema extends z.ZodType>(
+    method: Method,
+    path: string,
+    schema: Schema,
+    options: RequestOptions = {},
+  ): Promise<z.output<Schema>> {
     return this.request(method, path, options, async (response) => {
       const text = await response.text();
       try {
         return schema.parse(JSON.parse(text));
       } catch (cause) {
-        throw new ApiError('invalidResponse', `${method} ${path} returned an invalid body`, { cause });
+        throw new ApiError('invalidResponse', `${method} ${path} returned an invalid body`, {
+          cause,
+        });
       }
     });
   }
 
   requestBytes(path: string, options: RequestOptions = {}): Promise<Uint8Array> {
-    return this.request('GET', path, options, async (response) => new Uint8Array(await response.arrayBuffer()));
+    return this.request(
+      'GET',
+      path,
+      options,
+      async (response) => new Uint8Array(await response.arrayBuffer()),
+    );
   }
 
   /** For a request whose response has no content. */
@@ -60,7 +72,9 @@ export class ApiClient {
     const { apiUrl, fetch, getCredentials, onUnauthorized } = this.dependencies;
     const credentials = await getCredentials();
     if (userId !== undefined && userId !== credentials?.userId) {
-      throw new ApiError('status', `${method} ${path} needs the token of user ${userId}`, { status: 401 });
+      throw new ApiError('status', `${method} ${path} needs the token of user ${userId}`, {
+        status: 401,
+      });
     }
 
     const isJson = body !== undefined && !(body instanceof FormData);
@@ -81,7 +95,11 @@ export class ApiClient {
       const { status } = response;
       if (status === 401 && credentials) await onUnauthorized(credentials);
       const errorBody = errorBodySchema.safeParse(await response.json().catch(() => null)).data;
-      throw new ApiError('status', errorBody?.message ?? `${method} ${path} returned status ${status}`, { status, code: errorBody?.code });
+      throw new ApiError(
+        'status',
+        errorBody?.message ?? `${method} ${path} returned status ${status}`,
+        { status, code: errorBody?.code },
+      );
     } catch (cause) {
       if (cause instanceof ApiError) throw cause;
       throw controller.signal.aborted
