@@ -94,7 +94,7 @@ const TEMPLATES: ShopTemplate[] = [
     names: ['Officina Neve', 'Officina Lamina', 'Officina Sciolina'],
     priceBand: 3,
     priceFactor: 1.2,
-    stock: ['basics', 'premium', 'freeride', 'snowboard'],
+    stock: ['basics', 'premium', 'freeride', 'snowboard', 'children'],
     stationDistanceM: 240,
     hours: [
       ['08:00', '12:30'],

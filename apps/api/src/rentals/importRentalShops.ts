@@ -9,7 +9,8 @@ import {
   type RentalShopInput,
 } from '@traccia/domain/rentals';
 import { sql } from 'kysely';
-import { CellError, normalizeKeyword } from './csv/cellParsers';
+import { CellError } from './csv/cellParsers';
+import { normalizeKeyword } from './csv/keywords';
 import { getShopKey, parseRentalCsv, type ShopDraft } from './csv/parseRentalCsv';
 import { insertShop, listRentalShops, replaceShop } from './repository';
 import type { RentalDependencies } from './service';

@@ -11,6 +11,7 @@ import {
   Screen,
   ScrollContent,
   StackHeader,
+  UnsavedChangesGuard,
 } from '../components/ui';
 import { useProfileForm } from '../hooks/rentals/useProfileForm';
 import type { RootScreenProps } from '../navigation/routes';
@@ -64,16 +65,9 @@ export function RentalProfileScreen({ route }: RootScreenProps<'RentalProfile'>)
         }}
         onCancel={() => setIsDeletePending(false)}
       />
-      <ConfirmDialog
-        isVisible={state.isDiscardPending}
-        isDestructive
-        icon="create-outline"
-        title={t('rentals.form.discardTitle')}
-        message={t('rentals.form.discardMessage')}
-        confirmLabel={t('rentals.form.discard')}
-        cancelLabel={t('rentals.form.keepEditing')}
-        onConfirm={state.confirmDiscard}
-        onCancel={state.cancelDiscard}
+      <UnsavedChangesGuard
+        hasChanges={state.form.formState.isDirty}
+        isFinished={state.isFinished}
       />
     </Screen>
   );

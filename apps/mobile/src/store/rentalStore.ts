@@ -9,7 +9,7 @@ export interface RentalState {
   profiles: SkierProfile[];
   /** The profiles that are not renting this time. */
   excludedProfileIds: string[];
-  /** `null`, or a date in the past, means today. */
+  /** `null` until the user chooses one. */
   firstDate: string | null;
   dayCount: number;
   budget: Budget;

@@ -86,6 +86,12 @@ describe('rankRentalShops', () => {
     });
   });
 
+  it('marks no lowest price when only one total is complete', () => {
+    const ranking = rankShops([CHEAP_SHOP, NO_HELMET_SHOP]);
+
+    expect(ranking.flatMap(({ badges }) => badges)).not.toContain('lowestPrice');
+  });
+
   it('marks no best match when every shop lacks an item', () => {
     const ranking = rankShops([NO_HELMET_SHOP, { ...NO_HELMET_SHOP, id: 'other' }]);
 

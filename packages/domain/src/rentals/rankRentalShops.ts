@@ -132,7 +132,9 @@ function assignBadges(ranking: readonly RankedShop[]): void {
   if (hasEveryItem && !first.isClosedOnFirstDay) first.badges.push('bestMatch');
 
   const fullyPriced = ranking.filter(({ quote }) => quote.isComplete && quote.totalCents !== null);
-  findLowest(fullyPriced, ({ quote }) => quote.totalCents ?? 0)?.badges.push('lowestPrice');
+  if (fullyPriced.length > 1) {
+    findLowest(fullyPriced, ({ quote }) => quote.totalCents ?? 0)?.badges.push('lowestPrice');
+  }
   findLowest(ranking, ({ distance }) => distance.distanceM)?.badges.push('closest');
 }
 

@@ -1,4 +1,4 @@
-import { calculateRentalSnowfall, NO_SNOWFALL } from './rentalDays';
+import { calculateRentalSnowfall, NO_SNOWFALL, resolveFirstDate } from './rentalDays';
 
 const REPORT = {
   baseCm: 40,
@@ -20,6 +20,20 @@ function calculateAt(instant: string, firstDate: string, dayCount: number) {
     { t: Date.parse(instant), timeZone: 'Europe/Rome' },
   );
 }
+
+describe('resolveFirstDate', () => {
+  it.each([
+    [null, '13:59', '2027-01-10'],
+    [null, '14:00', '2027-01-11'],
+    ['2027-01-09', '08:00', '2027-01-10'],
+    ['2027-01-10', '18:00', '2027-01-10'],
+    ['2027-02-01', '08:00', '2027-02-01'],
+  ])('resolves %s on 10 January at %s UTC to %s', (chosenDate, time, expectedDate) => {
+    const now = { t: Date.parse(`2027-01-10T${time}:00Z`), timeZone: 'Europe/Rome' };
+
+    expect(resolveFirstDate(chosenDate, now)).toBe(expectedDate);
+  });
+});
 
 describe('calculateRentalSnowfall', () => {
   it.each([

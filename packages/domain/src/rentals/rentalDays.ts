@@ -1,22 +1,31 @@
 import { isReportStale, type SnowReport } from '../conditions';
-import { addDays, getLocalDate } from '../time';
+import { addDays, getLocalDate, getLocalDateTime, type LocalDate } from '../time';
 import type { RentalTrip } from './profileSchemas';
 
+/** From this hour, someone who looks for a rental is most likely planning tomorrow. */
+const NEXT_DAY_FROM_HOUR = 15;
+
 export interface RentalSnowfall {
-  /** Of the last 24 hours, when the rental includes today. */
-  freshCm: number;
-  forecastCm: number;
+  /** Forecast snow, and that of the last 24 hours when the rental includes today. */
   totalCm: number;
   /** The last rental day with forecast snow. */
   lastSnowDate: string | null;
 }
 
 export const NO_SNOWFALL: RentalSnowfall = {
-  freshCm: 0,
-  forecastCm: 0,
   totalCm: 0,
   lastSnowDate: null,
 };
+
+/** The chosen first day while it has not passed, and otherwise the next day worth skiing. */
+export function resolveFirstDate(
+  chosenDate: LocalDate | null,
+  now: { t: number; timeZone: string },
+): LocalDate {
+  const { date: today, hour } = getLocalDateTime(now.t, now.timeZone);
+  if (chosenDate && chosenDate >= today) return chosenDate;
+  return hour < NEXT_DAY_FROM_HOUR ? today : addDays(today, 1);
+}
 
 export function getLastRentalDate(trip: RentalTrip): string {
   return addDays(trip.firstDate, trip.dayCount - 1);
@@ -37,8 +46,6 @@ export function calculateRentalSnowfall(
   const forecastCm = snowDays.reduce((sum, { snowCm }) => sum + snowCm, 0);
   const snowDates = snowDays.map(({ date }) => date).sort();
   return {
-    freshCm,
-    forecastCm,
     totalCm: freshCm + forecastCm,
     lastSnowDate: snowDates.at(-1) ?? null,
   };

@@ -2,14 +2,13 @@ import type { RentalPrice } from './shopSchemas';
 
 /** Element `n` is the lowest price in cents of any periods that cover at least `n` days. */
 function buildPriceTable(prices: readonly RentalPrice[], dayCount: number): number[] {
-  const table = new Array<number>(dayCount + 1).fill(0);
+  const table = [0];
   for (let coveredDayCount = 1; coveredDayCount <= dayCount; coveredDayCount++) {
     let lowestCents = Infinity;
     for (const price of prices) {
-      const totalCents = calculateTotalWith(price, table, coveredDayCount);
-      if (totalCents < lowestCents) lowestCents = totalCents;
+      lowestCents = Math.min(lowestCents, calculateTotalWith(price, table, coveredDayCount));
     }
-    table[coveredDayCount] = lowestCents;
+    table.push(lowestCents);
   }
   return table;
 }
@@ -20,8 +19,7 @@ function calculateTotalWith(
   table: readonly number[],
   dayCount: number,
 ): number {
-  const remainingDayCount = dayCount - price.dayCount;
-  return price.priceCents + (remainingDayCount > 0 ? (table[remainingDayCount] ?? 0) : 0);
+  return price.priceCents + (table[Math.max(0, dayCount - price.dayCount)] ?? Infinity);
 }
 
 /** The cheapest combination of periods, which may cover more than `dayCount` days. */

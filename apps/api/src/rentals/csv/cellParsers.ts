@@ -9,17 +9,14 @@ import {
   type RentalTier,
   type ShopService,
 } from '@traccia/domain/rentals';
-import { splitSearchWords } from '@traccia/domain/resorts';
+import { createKeywords, type Keywords } from './keywords';
 
 /** A cell that cannot be read. The message tells the operator what to write instead. */
 export class CellError extends Error {
   override readonly name = 'CellError';
 }
 
-/** The first spelling of each value is the one that messages suggest. */
-type Spellings<Value extends string> = Record<Value, readonly [string, ...string[]]>;
-
-const EQUIPMENT_SPELLINGS: Spellings<Equipment> = {
+const EQUIPMENT_KEYWORDS = createKeywords<Equipment>({
   pisteSkis: ['sci pista', 'sci da pista', 'sci', 'skis'],
   allMountainSkis: ['sci all-mountain', 'all-mountain'],
   freerideSkis: ['sci freeride', 'sci da freeride', 'freeride'],
@@ -29,72 +26,52 @@ const EQUIPMENT_SPELLINGS: Spellings<Equipment> = {
   poles: ['bastoncini', 'bastoni'],
   helmet: ['casco'],
   avalancheKit: ['kit valanga', 'kit artva', 'kit autosoccorso'],
-};
-const TIER_SPELLINGS: Spellings<RentalTier> = {
+});
+const TIER_KEYWORDS = createKeywords<RentalTier>({
   basic: ['base', 'economy', 'bronzo'],
   standard: ['standard', 'argento'],
   premium: ['top', 'oro'],
-};
-const AGE_GROUP_SPELLINGS: Spellings<AgeGroup | 'all'> = {
+});
+const AGE_GROUP_KEYWORDS = createKeywords<AgeGroup | 'all'>({
   adult: ['adulto', 'adulti', 'adults'],
   child: ['bambino', 'bambini', 'junior', 'children'],
   all: ['tutti', 'tutte'],
-};
-const SERVICE_SPELLINGS: Spellings<ShopService> = {
+});
+const SERVICE_KEYWORDS = createKeywords<ShopService>({
   overnightStorage: ['deposito', 'deposito notturno', 'storage'],
   bootFitting: ['bootfitting', 'adattamento scarponi'],
   swap: ['cambio', 'cambio attrezzatura'],
-};
+});
 
 const TIME_RANGE_PATTERN = /(\d{1,2})(?:[:.](\d{2}))?\s*[-–—]\s*(\d{1,2})(?:[:.](\d{2}))?/g;
 const TIME_RANGE_SEPARATORS_PATTERN = /^([\s,;/|&]|\be\b|\band\b)*$/i;
 
-/** Ignores case, accents, spaces and punctuation: "Sci all-mountain" gives "sciallmountain". */
-export function normalizeKeyword(text: string): string {
-  return splitSearchWords(text.replaceAll('_', ' ')).join('');
-}
-
-/** Accepts the value's own name and each of its spellings. */
-export function findKeyword<Value extends string>(
-  text: string,
-  spellings: Spellings<Value>,
-): Value | undefined {
-  const keyword = normalizeKeyword(text);
-  return (Object.keys(spellings) as Value[]).find((value) =>
-    [value, ...spellings[value]].some((spelling) => normalizeKeyword(spelling) === keyword),
-  );
-}
-
-function parseKeyword<Value extends string>(text: string, spellings: Spellings<Value>): Value {
-  const value = findKeyword(text, spellings);
+function parseKeyword<Value extends string>(text: string, keywords: Keywords<Value>): Value {
+  const value = keywords.findValue(text);
   if (value) return value;
-  const suggestions = Object.values<readonly string[]>(spellings).map(([first]) => first);
-  throw new CellError(`"${text}" is not one of: ${suggestions.join(', ')}.`);
+  throw new CellError(`"${text}" is not one of: ${keywords.suggestions.join(', ')}.`);
 }
 
-function parseKeywordList<Value extends string>(
-  text: string,
-  spellings: Spellings<Value>,
-): Value[] {
+function parseKeywordList<Value extends string>(text: string, keywords: Keywords<Value>): Value[] {
   const items = text.split(/[+,;/\n]/).map((item) => item.trim());
-  const values = items.filter((item) => item !== '').map((item) => parseKeyword(item, spellings));
+  const values = items.filter((item) => item !== '').map((item) => parseKeyword(item, keywords));
   return [...new Set(values)];
 }
 
 export function parseEquipment(text: string): Equipment[] {
-  return parseKeywordList(text, EQUIPMENT_SPELLINGS);
+  return parseKeywordList(text, EQUIPMENT_KEYWORDS);
 }
 
 export function parseServices(text: string): ShopService[] {
-  return parseKeywordList(text, SERVICE_SPELLINGS);
+  return parseKeywordList(text, SERVICE_KEYWORDS);
 }
 
 export function parseTier(text: string): RentalTier {
-  return parseKeyword(text, TIER_SPELLINGS);
+  return parseKeyword(text, TIER_KEYWORDS);
 }
 
 export function parseAgeGroups(text: string): AgeGroup[] {
-  const value = parseKeyword(text, AGE_GROUP_SPELLINGS);
+  const value = parseKeyword(text, AGE_GROUP_KEYWORDS);
   return value === 'all' ? ['adult', 'child'] : [value];
 }
 

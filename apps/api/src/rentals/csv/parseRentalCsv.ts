@@ -10,7 +10,6 @@ import {
 } from '@traccia/domain/rentals';
 import {
   CellError,
-  normalizeKeyword,
   parseAgeGroups,
   parseDegrees,
   parseEquipment,
@@ -22,6 +21,7 @@ import {
   parseTier,
   parseWebsite,
 } from './cellParsers';
+import { normalizeKeyword } from './keywords';
 import { readTable, type ColumnId, type Table, type TableRow } from './readTable';
 
 const WEEKDAY_COLUMNS = [
@@ -49,6 +49,7 @@ export interface ShopDraft {
   periodsByWeekday: Map<number, OpeningPeriod[]>;
   equipment: Equipment[];
   offers: RentalOffer[];
+  offerKeys: Set<string>;
 }
 
 /** Ignores the name's case, and the typographic apostrophe that spreadsheets substitute. */
@@ -141,10 +142,11 @@ function readOfferCells(reader: RowReader, draft: ShopDraft): void {
 
   const offers = ageGroups.map((ageGroup) => ({ equipment, tier, ageGroup, prices }));
   const offerKeys = offers.map(getOfferKey);
-  if (draft.offers.some((offer) => offerKeys.includes(getOfferKey(offer)))) {
+  if (offerKeys.some((key) => draft.offerKeys.has(key))) {
     reader.addError(null, 'An earlier row of this shop has the same equipment, tier and age.');
   } else {
     draft.offers.push(...offers);
+    for (const key of offerKeys) draft.offerKeys.add(key);
   }
 }
 
@@ -178,6 +180,7 @@ export function parseRentalCsv(text: string): { drafts: ShopDraft[]; errors: Ren
       periodsByWeekday: new Map(),
       equipment: [],
       offers: [],
+      offerKeys: new Set(),
     };
     draftsByKey.set(key, draft);
     readShopCells(reader, draft);

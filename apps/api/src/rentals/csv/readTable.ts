@@ -1,6 +1,6 @@
 import { MAX_RENTAL_DAY_COUNT, type RentalImportError } from '@traccia/domain/rentals';
 import Papa from 'papaparse';
-import { findKeyword, normalizeKeyword } from './cellParsers';
+import { createKeywords, normalizeKeyword } from './keywords';
 
 const MAX_CSV_LENGTH = 1_000_000;
 const DELIMITERS = [';', ',', '\t'];
@@ -28,7 +28,8 @@ const COLUMN_SPELLINGS = {
   tier: ['categoria'],
   ageGroup: ['età', 'age'],
   notes: ['note', 'osservazioni', 'commenti', 'remarks', 'comments'],
-} as const;
+} satisfies Record<string, [string, ...string[]]>;
+const COLUMN_KEYWORDS = createKeywords(COLUMN_SPELLINGS);
 
 /** A named column, or the day count of a price column. */
 export type ColumnId = keyof typeof COLUMN_SPELLINGS | number;
@@ -50,7 +51,7 @@ function findColumnId(header: string): ColumnId | undefined {
   const priceColumn = /^(?:prezzo|price)?(\d+)(?:giorn[oi]|gg?|days?)(?:€|euro?)?$/.exec(
     normalizeKeyword(header),
   );
-  if (!priceColumn) return findKeyword(header, COLUMN_SPELLINGS);
+  if (!priceColumn) return COLUMN_KEYWORDS.findValue(header);
   const dayCount = Number(priceColumn[1]);
   return dayCount >= 1 && dayCount <= MAX_RENTAL_DAY_COUNT ? dayCount : undefined;
 }

@@ -19,7 +19,10 @@ export function AvalancheNotice({ resortId }: { resortId: string }): ReactElemen
   const danger =
     level === null
       ? t('rentals.avalanche.unknown')
-      : t('rentals.avalanche.danger', { level, name: t(`rentals.avalanche.names.level${level}`) });
+      : t('rentals.avalanche.danger', {
+          level,
+          name: t(`resorts.safety.levels.level${level}`).toLowerCase(),
+        });
 
   return (
     <Notice

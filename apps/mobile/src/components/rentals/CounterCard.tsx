@@ -88,7 +88,7 @@ function BilingualLine({ describe }: { describe(t: TFunction): CounterLine }): R
         </Text>
       )}
       <Text color="onSurfaceVariant" accessibilityLanguage="en">
-        {joinParts([english.title, ...(english.details ?? [])])}
+        {[english.title, joinParts(english.details)].filter(Boolean).join('\n')}
       </Text>
     </View>
   );

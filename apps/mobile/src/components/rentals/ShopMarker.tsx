@@ -8,42 +8,57 @@ import { mapColors, radii, spacing, TOUCH_TARGET_SIZE } from '../../theme';
 import { Text } from '../ui';
 import { formatPriceBand } from './rentalText';
 
-const TIP_ANCHOR = { x: 0.5, y: 1 };
+const DOT_SIZE = 14;
+const MARKER_HEIGHT = 48;
+const DOT_ANCHOR = { x: 0.5, y: 1 - DOT_SIZE / 2 / MARKER_HEIGHT };
 
 interface ShopMarkerProps {
   entry: RankedShop;
   context: RankingContext;
+  /** False draws a dot, where a tag would cover another. */
+  hasTag: boolean;
   isSelected: boolean;
   onPress(): void;
 }
 
-/** A price tag whose tip points at the shop. */
-export function ShopMarker({ entry, context, isSelected, onPress }: ShopMarkerProps): ReactElement {
+/** A dot at the shop, with a price tag above it. */
+export function ShopMarker({
+  entry,
+  context,
+  hasTag,
+  isSelected,
+  onPress,
+}: ShopMarkerProps): ReactElement {
   const { Marker } = useServices().platform.map;
   const label = useShopText(entry, context).total ?? formatPriceBand(entry.shop.priceBand);
   const backgroundColor = isSelected ? mapColors.route : mapColors.label;
   return (
     <Marker
       point={entry.shop}
-      anchor={TIP_ANCHOR}
-      contentKey={`${label}/${isSelected}`}
-      zIndex={isSelected ? 21 : 20}
+      anchor={DOT_ANCHOR}
+      contentKey={`${label}/${hasTag}/${isSelected}`}
+      zIndex={20 + Number(hasTag) + Number(isSelected)}
       accessibilityLabel={`${entry.shop.name}, ${label}`}
       onPress={onPress}
       testID="shop-marker"
     >
       <View style={styles.marker}>
-        <View style={[styles.tag, { backgroundColor }]}>
-          <Text
-            variant="secondaryStrong"
-            allowFontScaling={false}
-            numberOfLines={1}
-            style={styles.label}
-          >
-            {label}
-          </Text>
-        </View>
-        <View style={[styles.tip, { backgroundColor }]} />
+        {hasTag && (
+          <>
+            <View style={[styles.tag, { backgroundColor }]}>
+              <Text
+                variant="secondaryStrong"
+                allowFontScaling={false}
+                numberOfLines={1}
+                style={styles.label}
+              >
+                {label}
+              </Text>
+            </View>
+            <View style={[styles.stem, { backgroundColor }]} />
+          </>
+        )}
+        <View style={[styles.dot, { backgroundColor }]} />
       </View>
     </Marker>
   );
@@ -52,7 +67,7 @@ export function ShopMarker({ entry, context, isSelected, onPress }: ShopMarkerPr
 const styles = StyleSheet.create({
   marker: {
     minWidth: TOUCH_TARGET_SIZE,
-    height: TOUCH_TARGET_SIZE,
+    height: MARKER_HEIGHT,
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
@@ -64,5 +79,12 @@ const styles = StyleSheet.create({
     borderColor: mapColors.casing,
   },
   label: { color: mapColors.casing },
-  tip: { width: 3, height: 10, marginTop: -2, borderRadius: 1.5 },
+  stem: { width: 2, height: 6, marginVertical: -2 },
+  dot: {
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: mapColors.casing,
+  },
 });

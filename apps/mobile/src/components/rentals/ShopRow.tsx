@@ -39,7 +39,7 @@ export function ShopRow({ entry, context, onPress }: ShopRowProps): ReactElement
   const equipmentSummary = EQUIPMENT_GROUPS.filter(({ equipment }) =>
     equipment.some((item) => shop.equipment.includes(item)),
   )
-    .map(({ name }) => t(`rentals.item.${name}`).toLowerCase())
+    .map(({ name }) => t(`rentalShops.shop.equipmentGroups.${name}`))
     .join(', ');
   const priceCaption = quote.isComplete
     ? t('rentals.days', { count: context.trip.dayCount })
@@ -51,15 +51,14 @@ export function ShopRow({ entry, context, onPress }: ShopRowProps): ReactElement
         onPress={onPress}
         style={[styles.card, badges.includes('bestMatch') && styles.bestMatch]}
       >
-        <Row align="flex-start" gap="md">
+        <Row gap="md">
           <View style={styles.texts}>
-            <Row isWrapping gap="xs">
-              <Text variant="heading" style={styles.name}>
-                {shop.name}
-              </Text>
-              <ShopBadges badges={badges} />
-            </Row>
-            <Text variant="secondary">{`${text.distance} · ${text.openingStatus}`}</Text>
+            {badges.length > 0 && (
+              <Row isWrapping gap="xs">
+                <ShopBadges badges={badges} />
+              </Row>
+            )}
+            <Text variant="heading">{shop.name}</Text>
           </View>
           <View style={styles.price}>
             <Figure
@@ -71,6 +70,7 @@ export function ShopRow({ entry, context, onPress }: ShopRowProps): ReactElement
             </Text>
           </View>
         </Row>
+        <Text variant="secondary">{`${text.distance} · ${text.openingStatus}`}</Text>
         {text.caveats[0] && (
           <Row gap="xs" align="flex-start">
             <Icon name="alert-circle-outline" size={16} color="warning" />
@@ -107,12 +107,11 @@ export function ShopRow({ entry, context, onPress }: ShopRowProps): ReactElement
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  card: { gap: spacing.sm, paddingVertical: spacing.md + 2 },
+  card: { gap: spacing.xs, paddingVertical: spacing.md + 2 },
   bestMatch: { borderColor: colors.primary },
   texts: { flex: 1, gap: spacing.xs },
-  name: { flexShrink: 1, marginRight: spacing.xs },
   price: { alignItems: 'flex-end' },
   caveat: { flex: 1 },
-  tags: { minHeight: 22, paddingRight: spacing.xxl },
+  tags: { minHeight: 22, marginTop: spacing.xs, paddingRight: spacing.xxl },
   directions: { position: 'absolute', right: spacing.xs, bottom: spacing.xs },
 }));

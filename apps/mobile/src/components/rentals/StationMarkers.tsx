@@ -1,18 +1,11 @@
 import type { RankedShop } from '@traccia/domain/rentals';
-import type { LiftType } from '@traccia/domain/trailMaps';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { mapColors, radii, spacing } from '../../theme';
-import { Icon, type IconName } from '../ui';
-
-const LIFT_ICONS: Record<LiftType, IconName> = {
-  chair: 'material:seat',
-  gondola: 'material:gondola',
-  cable: 'material:gondola',
-  drag: 'material:ski',
-};
+import { LIFT_ICONS } from '../map/liftIcons';
+import { Icon } from '../ui';
 
 /** The bottom stations that the shops' distances are measured from. */
 export function StationMarkers({ shops }: { shops: readonly RankedShop[] }): ReactElement {

@@ -5,7 +5,7 @@ import type { IconName } from '../../components/ui';
 import { useFormatters } from '../useFormatters';
 import type { PartyMember } from './useRentalPlan';
 
-export interface AdviceReason {
+interface AdviceReason {
   /** The item that the line is about, or `null` for one that is not rented by itself. */
   item: PackageItem | null;
   icon: IconName;
@@ -34,8 +34,7 @@ export function useAdviceReasons(
     const snow = formatSnow(snowfall.totalCm).text;
     if (!snowfall.lastSnowDate) return t('rentals.reason.freshSnow', { snow });
     const weekday = formatDate(snowfall.lastSnowDate, 'weekday');
-    const key = snowfall.freshCm > 0 ? 'freshAndForecastSnow' : 'forecastSnow';
-    return t(`rentals.reason.${key}`, { snow, weekday });
+    return t('rentals.reason.forecastSnow', { snow, weekday });
   }
 
   function describeLength(basis: LengthBasis): string {

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import {
   convertToProfileFormValues,
   createEmptyProfileFormValues,
@@ -9,7 +8,7 @@ import {
   type SkierProfileInput,
 } from '@traccia/domain/rentals';
 import type { LocalDate } from '@traccia/domain/time';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import type { RentalResort } from '../../navigation/routes';
 import { useFormatters } from '../useFormatters';
@@ -29,15 +28,12 @@ interface ProfileFormState {
   today: LocalDate;
   submit(): void;
   deleteProfile(): void;
-  /** The user tried to leave with unsaved changes. */
-  isDiscardPending: boolean;
-  confirmDiscard(): void;
-  cancelDiscard(): void;
+  /** The profile was saved or deleted. */
+  isFinished: boolean;
 }
 
 /** Edits the profile with `editedProfileId`, or creates one without it. */
 export function useProfileForm(resort: RentalResort, editedProfileId?: string): ProfileFormState {
-  const navigation = useNavigation();
   const { platform, rentalStore } = useServices();
   const { language } = useFormatters();
   const units = useSetting('units');
@@ -48,7 +44,6 @@ export function useProfileForm(resort: RentalResort, editedProfileId?: string): 
   const [isFirstProfile] = useState(plan.members.length === 0);
   const [trip, setTrip] = useState(plan.trip);
   const [isFinished, setIsFinished] = useState(false);
-  const [pendingExit, setPendingExit] = useState<NavigationAction | null>(null);
 
   const savedProfile = plan.members.find(({ profile }) => profile.id === profileId)?.profile;
   const form = useForm({
@@ -57,13 +52,6 @@ export function useProfileForm(resort: RentalResort, editedProfileId?: string): 
       ? convertToProfileFormValues(savedProfile, units, language === 'it' ? ',' : '.')
       : createEmptyProfileFormValues(units),
   });
-
-  usePreventRemove(form.formState.isDirty && !isFinished, ({ data }) =>
-    setPendingExit(data.action),
-  );
-  useEffect(() => {
-    if (isFinished) navigation.goBack();
-  }, [isFinished, navigation]);
 
   async function saveProfile(input: SkierProfileInput): Promise<void> {
     const profile = { ...input, id: profileId };
@@ -94,11 +82,6 @@ export function useProfileForm(resort: RentalResort, editedProfileId?: string): 
     today: plan.today,
     submit: () => void form.handleSubmit(saveProfile)(),
     deleteProfile: () => void deleteProfile(),
-    isDiscardPending: pendingExit !== null,
-    confirmDiscard: () => {
-      setPendingExit(null);
-      if (pendingExit) navigation.dispatch(pendingExit);
-    },
-    cancelDiscard: () => setPendingExit(null),
+    isFinished,
   };
 }

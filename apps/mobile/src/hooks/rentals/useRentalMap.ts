@@ -16,7 +16,7 @@ import { useShopRanking, type ShopRanking } from './useShopRanking';
 const BOUNDS_MARGIN_M = 300;
 const RESORT_RADIUS_M = 2000;
 
-interface RentalMapState extends ShopRanking {
+export interface RentalMapState extends ShopRanking {
   visibleShops: RankedShop[];
   /** Empty until the trail map has loaded. The shops show without it. */
   trailMaps: TrailMap[];

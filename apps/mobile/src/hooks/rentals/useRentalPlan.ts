@@ -1,6 +1,7 @@
 import {
   calculateRentalSnowfall,
   recommendEquipment,
+  resolveFirstDate,
   type EquipmentAdvice,
   type RentalSnowfall,
   type RentalTrip,
@@ -17,7 +18,7 @@ import { useServices } from '../useServices';
 
 export interface PartyMember {
   profile: SkierProfile;
-  /** The profile's name, or a stand-in label when it has none. */
+  /** The profile's name, or a default label when it has none. */
   displayName: string;
   isRenting: boolean;
   advice: EquipmentAdvice;
@@ -45,8 +46,9 @@ export function useRentalPlan({ id, timeZone }: RentalResort): RentalPlan {
   const nowT = useCurrentTime();
 
   const today = getLocalDate(nowT, timeZone);
-  const trip = { firstDate: firstDate && firstDate > today ? firstDate : today, dayCount, budget };
-  const snowfall = calculateRentalSnowfall(snow.copy?.value ?? null, trip, { t: nowT, timeZone });
+  const now = { t: nowT, timeZone };
+  const trip = { firstDate: resolveFirstDate(firstDate, now), dayCount, budget };
+  const snowfall = calculateRentalSnowfall(snow.copy?.value ?? null, trip, now);
 
   function getDefaultName({ ageGroup }: SkierProfile, index: number): string {
     if (index === 0 && ageGroup === 'adult') return t('rentals.party.you');

@@ -11,7 +11,7 @@ import type { RentalResort } from '../../navigation/routes';
 import { useRentalPlan, type RentalPlan } from './useRentalPlan';
 import { useShopRanking, type ShopRanking } from './useShopRanking';
 
-export type RentalSheet = { type: 'party' | 'trip' | 'filters' } | { type: 'shop'; shopId: string };
+type RentalSheet = { type: 'party' | 'trip' | 'filters' } | { type: 'shop'; shopId: string };
 
 export interface RentalsTabState extends ShopRanking {
   plan: RentalPlan;

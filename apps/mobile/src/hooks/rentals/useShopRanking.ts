@@ -18,7 +18,7 @@ import { useCurrentPosition } from '../useCurrentPosition';
 import { usePublicResource, type ResourceState } from '../usePublicResource';
 import type { RentalPlan } from './useRentalPlan';
 
-export interface Renter {
+interface Renter {
   displayName: string;
   rentalPackage: RentalPackage;
 }

@@ -93,10 +93,8 @@ export const rentals: Translations['rentals'] = {
       allMountain: 'Tenuta in pista e stabilità su neve molle o mossa.',
       freeride: 'Più superficie, per galleggiare in neve fresca.',
     },
-    freshSnow: 'Un po’ più di larghezza: {{snow}} di neve fresca.',
-    forecastSnow: 'Un po’ più di larghezza: {{snow}} di neve in arrivo entro {{weekday}}.',
-    freshAndForecastSnow:
-      'Un po’ più di larghezza: {{snow}} tra neve fresca e prevista entro {{weekday}}.',
+    freshSnow: 'Più larghezza: {{snow}} di neve fresca.',
+    forecastSnow: 'Più larghezza: {{snow}} di neve fresca entro {{weekday}}.',
     length: {
       height: 'I tuoi {{height}} cm, {{adjustments}}.',
       levelOffset: '{{offset}} per il livello',
@@ -129,21 +127,14 @@ export const rentals: Translations['rentals'] = {
     unknown: 'Nessun bollettino valanghe valido: il pericolo non è noto.',
     kit: 'Fuori pista porta ARTVA, pala e sonda.',
     action: 'Bollettino',
-    names: {
-      level1: 'debole',
-      level2: 'moderato',
-      level3: 'marcato',
-      level4: 'forte',
-      level5: 'molto forte',
-    },
   },
   counter: {
     title: 'Al banco',
     subtitle: 'In italiano e in inglese',
     request_one: 'Vorrei noleggiare per {{count}} giorno',
     request_other: 'Vorrei noleggiare per {{count}} giorni',
-    waist: '{{range}} mm al centro',
-    flex: 'flex {{range}}',
+    waist: '{{range}} mm al centro',
+    flex: 'Flex {{range}}',
     estimatedSize: 'misura stimata',
     measureFoot: 'piede da misurare',
     bindings: 'Regolate gli attacchi, per favore',
@@ -210,10 +201,6 @@ export const rentals: Translations['rentals'] = {
     delete: 'Elimina profilo',
     deleteTitle: 'Eliminare questo profilo?',
     deleteMessage: 'Le sue misure e i consigli vengono rimossi da questo telefono.',
-    discardTitle: 'Scartare le modifiche?',
-    discardMessage: 'I dati inseriti non sono stati salvati.',
-    discard: 'Scarta',
-    keepEditing: 'Continua a modificare',
     errors: {
       height: {
         required: 'Inserisci l’altezza.',
