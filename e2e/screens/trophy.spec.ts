@@ -99,3 +99,31 @@ test("A summary's pins before and after joining", async ({ phone }) => {
   await expect(card).toContainText('+6');
   await phone.capture('trophy-day-pins');
 });
+
+test('Trophy with long names and six-digit ranks', async ({ phone }) => {
+  const rank = 188_888;
+  const resortName = 'Madonna di Campiglio–Pinzolo–Folgarida–Marilleva';
+  const ranks = { resort: rank, country: rank, world: rank };
+  const entry = {
+    username: 'massimiliano_mammana',
+    countryCode: 'GB',
+    pins: 1288,
+    isViewer: false,
+  };
+  const entries = [1, 2, 3].map((place) => ({ ...entry, rank: place }));
+  const viewerEntries = [
+    { ...entry, rank: rank - 1 },
+    { ...entry, rank, isViewer: true },
+  ];
+  await phone.page.route('**/standing', (route) =>
+    route.fulfill({ json: { pins: 1288, resortName, countryCode: 'GB', ranks } }),
+  );
+  await phone.page.route('**/rankings/*', (route) =>
+    route.fulfill({ json: { entries, viewerEntries, nextCursor: 'next' } }),
+  );
+
+  await openTrophy(phone, 'giulia');
+  await phone.capture('trophy-long-content');
+  await phone.scrollBy(330);
+  await phone.capture('trophy-long-content-ranking');
+});

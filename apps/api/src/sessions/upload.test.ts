@@ -163,8 +163,11 @@ describe('idempotency', () => {
 
 describe('bad input', () => {
   const upload = createTestUpload();
+  // A header that declares 200,001 points, with its checksum. The encoder refuses to write one.
+  const oversizedTrack = 'AcGaDAnICUE=';
 
   it.each([
+    ['too_many_points', 'more than 200,000 points', { track: oversizedTrack }],
     ['invalid_track', 'text that is not a track', { track: 'not a track!' }],
     ['invalid_track', 'an empty string', { track: '' }],
     ['invalid_track', 'a truncated track', { track: upload.track.slice(0, 400) }],

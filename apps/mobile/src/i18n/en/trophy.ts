@@ -22,7 +22,8 @@ export const trophy = {
       'Ski anywhere, collect pins and climb the rankings of your resort, your country and the world.',
     join: 'Join the Trophy',
     signIn: 'Sign in to join',
-    terms: 'Days count from when you join. Rankings show your username, country and pins.',
+    terms:
+      'Days count from when you join. Rankings show your username, country, main resort and pins.',
     joined: 'You are in. Every day you save in the season earns pins.',
   },
   rules: {
@@ -45,7 +46,7 @@ export const trophy = {
     toPass_other: '{{count}} more pins to pass {{username}}',
     empty: {
       resort: {
-        title: 'No home resort yet',
+        title: 'No main resort yet',
         message: 'You are ranked at the resort where you earn the most pins.',
       },
       country: {

@@ -24,7 +24,8 @@ export const trophy: Translations['trophy'] = {
       'Scia dove vuoi, raccogli pin e scala le classifiche della tua località, del tuo Paese e del mondo.',
     join: 'Partecipa al Trofeo',
     signIn: 'Accedi per partecipare',
-    terms: 'Le giornate contano dall’iscrizione. Le classifiche mostrano nome utente, Paese e pin.',
+    terms:
+      'Le giornate contano dall’iscrizione. Le classifiche mostrano nome utente, Paese, località principale e pin.',
     joined: 'Sei in gara. Ogni giornata salvata in stagione vale pin.',
   },
   rules: {
