@@ -9,7 +9,7 @@ import {
 import { z } from 'zod';
 import type { AppDependencies } from '../dependencies';
 import type { ApiInstance } from '../http/server';
-import { assertResortExists, getResortRevision } from '../resorts/repository';
+import { assertResortExists } from '../resorts/repository';
 import { ResponseCache } from '../resorts/responseCache';
 import { resortParamsSchema } from '../resorts/routes';
 import { findResortBulletins } from './bulletinRepository';
@@ -27,7 +27,7 @@ function addCaptureTimeToUrl(camera: Camera): Camera {
 }
 
 export function registerConditionRoutes(app: ApiInstance, { db, clock }: AppDependencies): void {
-  const cache = new ResponseCache();
+  const cache = new ResponseCache(db);
 
   app.get(
     '/resorts/:id/weather',
@@ -39,10 +39,8 @@ export function registerConditionRoutes(app: ApiInstance, { db, clock }: AppDepe
         response: { 200: weatherSchema.nullable() },
       },
     },
-    async ({ params: { id }, query: { point } }, reply) => {
-      const revision = await getResortRevision(db, id);
-      await cache.send(reply, `${id}/${point}@${revision}`, () => findWeather(db, id, point));
-    },
+    ({ params: { id }, query: { point } }, reply) =>
+      cache.sendResortContent(reply, id, point, () => findWeather(db, id, point)),
   );
 
   app.get(
@@ -54,10 +52,8 @@ export function registerConditionRoutes(app: ApiInstance, { db, clock }: AppDepe
         response: { 200: snowReportSchema.nullable() },
       },
     },
-    async ({ params: { id } }, reply) => {
-      const revision = await getResortRevision(db, id);
-      await cache.send(reply, `${id}/snow@${revision}`, () => findSnowReport(db, id));
-    },
+    ({ params: { id } }, reply) =>
+      cache.sendResortContent(reply, id, 'snow', () => findSnowReport(db, id)),
   );
 
   app.get(

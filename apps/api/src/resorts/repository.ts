@@ -10,19 +10,24 @@ export function createResortNotFoundError(resortId: string): ApiError {
   return new ApiError(404, 'resort_not_found', `No resort has the id "${resortId}"`);
 }
 
-/** Throws a 404 for an unknown `resortId`. */
-export async function getResortRevision(db: Database, resortId: string): Promise<number> {
-  const row = await db
+/** An unknown id has no entry. */
+export async function findResortRevisions(
+  db: Database,
+  resortIds: readonly string[],
+): Promise<Map<string, number>> {
+  // PostgreSQL rejects U+0000, which would fail the query for the other ids too.
+  const validIds = resortIds.filter((id) => !id.includes('\0'));
+  const rows = await db
     .selectFrom('resorts')
-    .select('revision')
-    .where('id', '=', resortId)
-    .executeTakeFirst();
-  if (!row) throw createResortNotFoundError(resortId);
-  return row.revision;
+    .select(['id', 'revision'])
+    .where('id', '=', sql<string>`any(${validIds})`)
+    .execute();
+  return new Map(rows.map(({ id, revision }) => [id, revision]));
 }
 
 export async function assertResortExists(db: Database, resortId: string): Promise<void> {
-  await getResortRevision(db, resortId);
+  const revisions = await findResortRevisions(db, [resortId]);
+  if (revisions.size === 0) throw createResortNotFoundError(resortId);
 }
 
 /** Changes whenever a resort is added, touched or deleted. */

@@ -107,6 +107,16 @@ it.each(['', '/trail-map', '/weather?point=base', '/snow', '/cameras', '/bulleti
   },
 );
 
+it('answers concurrent requests for known and unknown resorts separately', async () => {
+  await createTestResort(api);
+
+  const responses = await Promise.all(
+    ['unknown', 'monte-prova', 'null%00byte'].map((id) => api.get(`/resorts/${id}`)),
+  );
+
+  expect(responses.map(({ statusCode }) => statusCode)).toEqual([404, 200, 404]);
+});
+
 describe('findTrailMapsNear', () => {
   it('finds only the resort around the bounds', async () => {
     await createSampleResort(api, 'livigno');

@@ -3,22 +3,19 @@ import { trailMapSchema } from '@traccia/domain/trailMaps';
 import { z } from 'zod';
 import type { AppDependencies } from '../dependencies';
 import type { ApiInstance } from '../http/server';
-import { findResorts, getResortListRevision, getResortRevision } from './repository';
+import { findResorts } from './repository';
 import { ResponseCache } from './responseCache';
 import { getTrailMap } from './trailMapRepository';
 
 export const resortParamsSchema = z.object({ id: z.string() });
 
 export function registerResortRoutes(app: ApiInstance, { db }: AppDependencies): void {
-  const cache = new ResponseCache();
+  const cache = new ResponseCache(db);
 
   app.get(
     '/resorts',
     { schema: { summary: 'List the resorts by name', response: { 200: resortListSchema } } },
-    async (_request, reply) => {
-      const revision = await getResortListRevision(db);
-      await cache.send(reply, `list@${revision}`, () => findResorts(db));
-    },
+    (_request, reply) => cache.sendResortList(reply, () => findResorts(db)),
   );
 
   app.get(
@@ -30,13 +27,11 @@ export function registerResortRoutes(app: ApiInstance, { db }: AppDependencies):
         response: { 200: resortSchema },
       },
     },
-    async ({ params: { id } }, reply) => {
-      const revision = await getResortRevision(db, id);
-      await cache.send(reply, `${id}/summary@${revision}`, async () => {
+    ({ params: { id } }, reply) =>
+      cache.sendResortContent(reply, id, 'summary', async () => {
         const [resort] = await findResorts(db, id);
         return resort;
-      });
-    },
+      }),
   );
 
   app.get(
@@ -48,9 +43,7 @@ export function registerResortRoutes(app: ApiInstance, { db }: AppDependencies):
         response: { 200: trailMapSchema },
       },
     },
-    async ({ params: { id } }, reply) => {
-      const revision = await getResortRevision(db, id);
-      await cache.send(reply, `${id}/trail-map@${revision}`, () => getTrailMap(db, id));
-    },
+    ({ params: { id } }, reply) =>
+      cache.sendResortContent(reply, id, 'trail-map', () => getTrailMap(db, id)),
   );
 }
