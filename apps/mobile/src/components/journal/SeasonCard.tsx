@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme';
-import { Badge, Card, Figure, Row, Stat, StatRow, Text } from '../ui';
+import { Badge, Card, Figure, Row, Stat, Text } from '../ui';
 
 interface SeasonCardProps {
   season: JournalSeason;
@@ -31,7 +31,6 @@ export function SeasonCard({ season, verticalChange, style }: SeasonCardProps): 
   const { t } = useTranslation();
   const { formatDistance, formatHeight, formatNumber, formatSpeed } = useFormatters();
   const { totals } = season;
-  const vertical = formatHeight(totals.verticalM);
   return (
     <Card tone="primary" style={[styles.card, style]} testID="season-card">
       <Row justify="space-between" isWrapping>
@@ -40,12 +39,11 @@ export function SeasonCard({ season, verticalChange, style }: SeasonCardProps): 
         </Text>
         {verticalChange !== null && <ChangeBadge change={verticalChange} />}
       </Row>
-      <Figure
-        value={vertical.value}
-        unit={t('journal.heightUnitVertical', { unit: vertical.unit })}
-        size={52}
-      />
-      <StatRow>
+      <Row gap="xs" align="baseline" isWrapping>
+        <Figure {...formatHeight(totals.verticalM)} size={52} />
+        <Text variant="secondary">{t('journal.verticalSuffix')}</Text>
+      </Row>
+      <Row align="flex-start" isWrapping>
         <Stat
           label={t('journal.metrics.dayCount')}
           value={formatNumber(totals.dayCount)}
@@ -62,7 +60,7 @@ export function SeasonCard({ season, verticalChange, style }: SeasonCardProps): 
           size={24}
         />
         <Stat label={t('journal.maxSpeedShort')} {...formatSpeed(totals.maxSpeedKmh)} size={24} />
-      </StatRow>
+      </Row>
     </Card>
   );
 }

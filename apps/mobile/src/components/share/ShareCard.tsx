@@ -1,7 +1,7 @@
 import type { Achievement, RecordMetric } from '@traccia/domain/journal';
-import type { ReactElement, Ref } from 'react';
+import { type ReactElement, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text, type TextProps, View } from 'react-native';
+import { type LayoutRectangle, StyleSheet, Text, type TextProps, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useMetricFormatter } from '../../hooks/journal/useMetricFormatter';
 import { SHARE_CARD_SIZES, type ShareFormat } from '../../hooks/journal/useShareCard';
@@ -13,9 +13,12 @@ import { shareCardColors } from './shareCardColors';
 
 const STAT_ORDER: RecordMetric[] = ['verticalM', 'runCount', 'distanceM', 'maxSpeedKmh'];
 
+const LONG_TITLE_LENGTH = 22;
+const LONG_TITLE_SIZE = 17;
+
 const LAYOUTS = {
-  story: { padding: 28, titleSize: 30, figureSize: 76, route: { width: 304, height: 310 } },
-  square: { padding: 22, titleSize: 24, figureSize: 48, route: { width: 316, height: 140 } },
+  story: { padding: 28, gap: spacing.xl, titleSize: 30, figureSize: 76 },
+  square: { padding: 22, gap: spacing.xs, titleSize: 24, figureSize: 48 },
 };
 
 interface ShareCardProps {
@@ -46,29 +49,58 @@ function Background({ width, height }: { width: number; height: number }): React
   );
 }
 
-/** The route is drawn in SVG, because a captured map view is blank on Android. */
+/** Fills the space between the texts. It is SVG, because a captured map view is blank on Android. */
+function RouteArea({ outline }: Pick<Achievement, 'outline'>): ReactElement {
+  const [layout, setLayout] = useState<LayoutRectangle>();
+  return (
+    <View
+      aria-hidden
+      style={styles.routeArea}
+      onLayout={(event) => setLayout(event.nativeEvent.layout)}
+    >
+      <View style={styles.route}>
+        {outline.length === 0 && (
+          <Icon name="material:image-filter-hdr" size={96} tint={shareCardColors.mutedText} />
+        )}
+        {outline.length > 0 && layout && (
+          <RouteOutlineDrawing
+            outline={outline}
+            width={layout.width}
+            height={layout.height}
+            color={shareCardColors.text}
+            strokeWidth={2.5}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
 export function ShareCard({ ref, achievement, format }: ShareCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const formatMetric = useMetricFormatter();
   const { localDate, resortName, stats, outline, recordMetric } = achievement;
   const size = SHARE_CARD_SIZES[format];
-  const { padding, titleSize, figureSize, route } = LAYOUTS[format];
+  const { padding, gap, titleSize, figureSize } = LAYOUTS[format];
+  const title = resortName ?? t('journal.unknownResort');
   const mainMetric = recordMetric ?? 'verticalM';
   const { value, unit } = formatMetric(mainMetric, stats[mainMetric]);
 
   return (
-    <View
-      ref={ref}
-      collapsable={false}
-      testID="share-card"
-      style={[styles.card, size, { padding }]}
-    >
+    <View ref={ref} collapsable={false} testID="share-card" style={[size, { padding, gap }]}>
       <Background {...size} />
       <View>
         <Row gap="md">
-          <CardText adjustsFontSizeToFit style={[styles.title, { fontSize: titleSize }]}>
-            {resortName ?? t('journal.unknownResort')}
+          <CardText
+            numberOfLines={2}
+            adjustsFontSizeToFit
+            style={[
+              styles.title,
+              { fontSize: title.length > LONG_TITLE_LENGTH ? LONG_TITLE_SIZE : titleSize },
+            ]}
+          >
+            {title}
           </CardText>
           <Row gap="xs">
             <Icon name="material:ski" size={18} tint={shareCardColors.text} />
@@ -77,22 +109,7 @@ export function ShareCard({ ref, achievement, format }: ShareCardProps): ReactEl
         </Row>
         <CardText style={styles.muted}>{formatDate(localDate, 'dayMonthYear')}</CardText>
       </View>
-      <View aria-hidden style={styles.route}>
-        {outline.length > 0 ? (
-          <RouteOutlineDrawing
-            outline={outline}
-            {...route}
-            color={shareCardColors.text}
-            strokeWidth={2}
-          />
-        ) : (
-          <Icon
-            name="material:image-filter-hdr"
-            size={route.height * 0.6}
-            tint={shareCardColors.mutedText}
-          />
-        )}
-      </View>
+      <RouteArea outline={outline} />
       <View>
         {recordMetric && (
           <Row gap="xs">
@@ -105,7 +122,7 @@ export function ShareCard({ ref, achievement, format }: ShareCardProps): ReactEl
         <CardText style={[styles.figure, { fontSize: figureSize }]}>
           {value}
           <CardText style={styles.muted}>
-            {` ${mainMetric === 'verticalM' ? t('journal.heightUnitVertical', { unit }) : unit}`}
+            {` ${mainMetric === 'verticalM' ? `${unit} ${t('journal.verticalSuffix')}` : unit}`}
           </CardText>
         </CardText>
         <Row gap="xl" align="flex-start">
@@ -136,12 +153,12 @@ export function ShareCard({ ref, achievement, format }: ShareCardProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  card: { justifyContent: 'space-between' },
   text: { color: shareCardColors.text },
   title: { flex: 1, fontFamily: fontFamilies.bold, letterSpacing: -0.6 },
   brand: { fontFamily: fontFamilies.bold, fontSize: 16 },
   muted: { fontFamily: fontFamilies.regular, fontSize: 14, color: shareCardColors.mutedText },
-  route: { flex: 1, alignItems: 'center', justifyContent: 'center', marginVertical: spacing.xs },
+  routeArea: { flex: 1 },
+  route: { position: 'absolute', alignSelf: 'center', height: '100%', justifyContent: 'center' },
   label: {
     fontFamily: fontFamilies.semiBold,
     fontSize: 12,

@@ -2,7 +2,7 @@ export const journal = {
   season: 'Season {{name}}',
   changeOnLastSeason: '{{change}} on last season',
   unknownResort: 'Ski day',
-  heightUnitVertical: '{{unit}} vertical',
+  verticalSuffix: 'vertical',
   runUnit_one: 'run',
   runUnit_other: 'runs',
   dayUnit_one: 'day',

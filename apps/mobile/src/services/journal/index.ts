@@ -1,8 +1,7 @@
-export type { SavedPhoto } from '../../db/repositories/photoRepository';
 export type { SavedRun } from '../../db/repositories/segmentRepository';
 export type { SavedSession } from '../../db/repositories/sessionRepository';
 export { Journal } from './Journal';
-export type { LoadedDay, LoadedSession } from './loadDay';
+export type { LoadedDay } from './loadDay';
 export type { NewSession } from './insertNewSession';
 export {
   createJournalServices,
