@@ -67,6 +67,8 @@ export async function seedChallenges(context: SeedContext): Promise<void> {
     .selectFrom('sessions')
     .selectAll()
     .where('userId', '=', demoId)
+    .where('ineligibleReason', 'is', null)
+    .where('runCount', '>', 0)
     .orderBy('startedAt', 'desc')
     .limit(5)
     .execute();

@@ -50,7 +50,11 @@ export function createSocialApi({
   return api;
 }
 
-export function acceptSessionUpload(api: FakeApi, session: NewSession): void {
+export function acceptSessionUpload(
+  api: FakeApi,
+  session: NewSession,
+  overrides: Partial<SyncedSession> = {},
+): void {
   const { id, recording, analysis, resortName, timeZone, source } = session;
   const { stats, segments, resortId, isSuspect } = analysis;
   const syncedSession: SyncedSession = {
@@ -64,6 +68,7 @@ export function acceptSessionUpload(api: FakeApi, session: NewSession): void {
     outline: createRouteOutline(analysis),
     photos: [],
     ineligibleReason: source === 'imported' ? 'imported' : null,
+    ...overrides,
   };
   api.respond(`PUT /sessions/${id}`, syncedSession);
 }

@@ -93,8 +93,15 @@ test('challenges', async ({ phone }) => {
   await phone.scrollBy(2000);
   await phone.capture('challenges-finished');
 
-  for (const [index, name] of ['received', 'sent', 'won', 'expired', 'lost'].entries()) {
-    await cards.nth(index).click();
+  const cardsByState = {
+    received: cards.nth(0),
+    sent: cards.nth(1),
+    won: cards.filter({ hasText: t('social.challenges.won') }),
+    lost: cards.filter({ hasText: t('social.challenges.lost') }),
+    expired: cards.filter({ hasText: t('social.challenges.expired') }),
+  };
+  for (const [name, card] of Object.entries(cardsByState)) {
+    await card.click();
     await expect(page.getByText(t('social.challenges.sentAt'), { exact: true })).toBeVisible();
     await phone.capture(`challenge-${name}`);
     await goBack(phone);

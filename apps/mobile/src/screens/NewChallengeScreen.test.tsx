@@ -3,6 +3,7 @@ import { createNewSession } from '@traccia/dev/testing/journal/createNewSession'
 import { createTestApp, TEST_USER, type TestApp } from '@traccia/dev/testing/mobile/createTestApp';
 import { renderApp } from '@traccia/dev/testing/mobile/renderApp';
 import {
+  acceptSessionUpload,
   createSocialApi,
   createTestFriend,
   mockNextChallengeId,
@@ -126,4 +127,31 @@ it('lists the challenge as waiting while offline', async () => {
 
   expect(await screen.findByText('Waiting')).toBeVisible();
   expect(screen.getByLabelText('You: 62 km/h')).toBeVisible();
+});
+
+describe('from Day detail', () => {
+  it('selects that day', async () => {
+    await renderApp(
+      await createAppWithSessions([EARLIER_SESSION, LATEST_SESSION]),
+      'days/2026-01-10',
+    );
+
+    await pressButton('Challenge a friend');
+
+    expect(await screen.findByTestId('challenge-target')).toHaveTextContent('70 km/h');
+  });
+
+  it('explains a day that the server finds ineligible while the form is open', async () => {
+    const app = await createAppWithSessions([LATEST_SESSION]);
+    await app.services.journal.saveSession(EARLIER_SESSION);
+    await renderApp(app, 'days/2026-01-10');
+    await pressButton('Challenge a friend');
+    acceptSessionUpload(app.api, EARLIER_SESSION, { ineligibleReason: 'overlap' });
+
+    await act(() => app.services.journalSync.synchronize());
+
+    expect(
+      await screen.findByText(/overlaps another recording cannot set a challenge/),
+    ).toBeVisible();
+  });
 });

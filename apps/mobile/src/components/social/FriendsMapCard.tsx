@@ -32,7 +32,7 @@ export function FriendsMapCard({ friends }: { friends: LocatedFriend[] }): React
 
   return (
     <View style={styles.container}>
-      <View style={styles.card}>
+      <View style={[styles.card, { borderColor: colors.outline }]}>
         <map.View
           ref={mapRef}
           initialBounds={bounds}
@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
   container: { gap: spacing.xs },
   card: {
     height: MAP_CARD_HEIGHT,
+    borderWidth: 1,
     borderRadius: radii.card,
     overflow: 'hidden',
     backgroundColor: mapColors.background,
