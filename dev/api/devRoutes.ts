@@ -3,6 +3,7 @@ import { createAuthToken } from '@traccia/api/src/auth/repository';
 import type { AppDependencies } from '@traccia/api/src/dependencies';
 import type { ApiInstance } from '@traccia/api/src/http/server';
 import { usernameSchema, type AuthResult } from '@traccia/domain/accounts';
+import { weatherConditionSchema } from '@traccia/domain/conditions';
 import { z } from 'zod';
 import { TEST_LOGINS } from '../seed/testLogins';
 import { drawCameraStill } from './drawCameraStill';
@@ -34,9 +35,16 @@ export function registerDevRoutes(
 
   app.get(
     '/dev/cameras/:name.jpg',
-    { schema: { params: z.object({ name: z.string() }) } },
+    {
+      schema: {
+        params: z.object({ name: z.string() }),
+        querystring: z.object({ condition: weatherConditionSchema.optional() }),
+      },
+    },
     async (request, reply) =>
-      reply.type('image/jpeg').send(await drawCameraStill(request.params.name)),
+      reply
+        .type('image/jpeg')
+        .send(await drawCameraStill(request.params.name, request.query.condition)),
   );
 
   app.get('/dev/logins', async () => TEST_LOGINS);

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import type { WeatherCondition } from '@traccia/domain/conditions';
 import sharp from 'sharp';
 
 const WIDTH = 1280;
@@ -7,17 +8,28 @@ const HEIGHT = 720;
 type Random = () => number;
 type Point = [x: number, y: number];
 
-const PALETTES = [
+const SUNNY_PALETTES = [
   { zenith: '#1B5FB8', horizon: '#BFE0FA', snow: '#FFFFFF', shade: '#9DB9DE' },
   { zenith: '#3B82D0', horizon: '#E4F1FB', snow: '#FBFDFF', shade: '#AFC4E0' },
   { zenith: '#5476B5', horizon: '#FBD9BC', snow: '#FFF3EA', shade: '#9FA6CF' },
+];
+const OVERCAST_PALETTES = [
   { zenith: '#8798AD', horizon: '#E1E7EE', snow: '#F3F6F9', shade: '#AEBACA' },
-] as const;
+];
+const SNOWFLAKE_COUNT = 450;
 
 /** A sequence in [0, 1) that depends only on `seed`. */
 function createRandom(seed: string): Random {
   let index = 0;
   return () => createHash('md5').update(`${seed}:${index++}`).digest().readUInt32BE() / 2 ** 32;
+}
+
+function drawSnowfall(random: Random): string {
+  return Array.from(
+    { length: SNOWFLAKE_COUNT },
+    () =>
+      `<circle cx="${random() * WIDTH}" cy="${random() * HEIGHT}" r="${1.5 + random() * 3}" fill="#fff" opacity="0.8"/>`,
+  ).join('');
 }
 
 function formatPoints(points: Point[]): string {
@@ -101,10 +113,14 @@ function drawGradient(id: string, topColor: string, bottomColor: string): string
 }
 
 /** Draws a mountain view as a JPEG. The same `name` always gives the same view. */
-export function drawCameraStill(name: string): Promise<Buffer> {
+export function drawCameraStill(
+  name: string,
+  condition: WeatherCondition = 'clear',
+): Promise<Buffer> {
   const random = createRandom(name);
-  const { zenith, horizon, snow, shade } =
-    PALETTES[Math.floor(random() * PALETTES.length)] ?? PALETTES[0];
+  const isSunny = condition === 'clear' || condition === 'partlyCloudy';
+  const palettes = isSunny ? SUNNY_PALETTES : OVERCAST_PALETTES;
+  const { zenith, horizon, snow, shade } = palettes[Math.floor(random() * palettes.length)]!;
   const peaks = [0, 1, 2, 3, 4, 5]
     .map((index): Point => [index * 250 + random() * 120 - 40, 130 + random() * 220])
     .sort((a, b) => a[1] - b[1]);
@@ -116,6 +132,7 @@ export function drawCameraStill(name: string): Promise<Buffer> {
     ${peaks.map((summit) => drawPeak(random, summit)).join('')}
     <path d="M0 ${490 + random() * 50} Q420 590 760 545 T${WIDTH} ${490 + random() * 50} V${HEIGHT} H0Z" fill="url(#slope)"/>
     ${random() < 0.7 ? drawChairlift() : ''}${drawSkiers(random)}${drawForest(random)}
+    ${condition === 'snow' || condition === 'heavySnow' ? drawSnowfall(random) : ''}
   </svg>`;
   return sharp(Buffer.from(svg)).jpeg({ quality: 82 }).toBuffer();
 }

@@ -1,4 +1,5 @@
 import { getTrailMap } from '@traccia/api/src/resorts/trailMapRepository';
+import { getScenario } from '../sampleData/conditions/scenarios';
 import { getSampleCameraId, publishSampleReports } from './publishSampleReports';
 import type { SeedContext } from './SeedContext';
 
@@ -7,6 +8,7 @@ const CAMERA_COUNT = 4;
 /** Puts a camera on top of the highest lifts. Its URL follows the dev API's current address. */
 async function seedCameras({ db, apiUrl }: SeedContext, resortId: string): Promise<void> {
   const { lifts } = await getTrailMap(db, resortId);
+  const [condition] = getScenario(resortId).hourlyConditions;
   const liftsByTopAltM = new Map(
     lifts.filter(({ name }) => name).map((lift) => [lift.topAltM, lift]),
   );
@@ -15,7 +17,7 @@ async function seedCameras({ db, apiUrl }: SeedContext, resortId: string): Promi
     .slice(0, CAMERA_COUNT)
     .map(({ name, topAltM }, index) => {
       const id = getSampleCameraId(resortId, index);
-      const imageUrl = `${apiUrl}/dev/cameras/${id}.jpg`;
+      const imageUrl = `${apiUrl}/dev/cameras/${id}.jpg?condition=${condition}`;
       return { id, resortId, name: name!, altitudeM: topAltM, imageUrl };
     });
   if (cameras.length === 0) return;
