@@ -12,7 +12,7 @@ import type { Lift, Slope } from '@traccia/domain/trailMaps';
 import { RouteBuilder } from '../sampleData/RouteBuilder';
 
 export const START_T = Date.parse('2027-01-10T09:00:00Z');
-export const BASE_ALTITUDE_M = 1500;
+const BASE_ALTITUDE_M = 1500;
 const BASE = { lat: 46.5, lon: 11.8 };
 
 type Offset = [eastM: number, northM: number];

@@ -13,7 +13,7 @@ export const referenceSchema = z.object({
     .array(z.object({ type: z.string(), startT: timeSchema, endT: timeSchema }))
     .default([]),
 });
-export type Reference = z.infer<typeof referenceSchema>;
+type Reference = z.infer<typeof referenceSchema>;
 export type ReferenceStat = Exclude<keyof Reference, 'segments'>;
 
 export interface ScoredDay {

@@ -9,7 +9,8 @@ const session = createNewSession(TEST_USER.id);
 async function exportDay(app: TestApp): Promise<void> {
   await app.services.journal.saveSession(session);
   await renderApp(app, 'days/2027-01-09');
-  fireEvent.press(await screen.findByText('Export as GPX'));
+  fireEvent.press(await screen.findByRole('button', { name: 'Day options' }));
+  fireEvent.press(screen.getByText('Export as GPX'));
 }
 
 describe('GPX export', () => {

@@ -24,7 +24,7 @@ const CHUNK_LENGTH = 128 * 1024;
 /** The share of a file's progress that parsing takes. Analysing and saving take the rest. */
 const PARSING_SHARE = 0.8;
 
-export type ImportFailure =
+type ImportFailure =
   TrackFileErrorCode | 'too_large' | 'too_many_points' | 'no_skiing' | 'unreadable' | 'not_saved';
 
 export type ImportResult =
