@@ -68,12 +68,16 @@ describe('rankRentalShops', () => {
     expect(listIds(ranking)).toEqual(['cheap', 'substitute']);
   });
 
-  it('demotes a shop that is closed on the first day', () => {
-    const openingHours = [{ weekday: 6, opens: '08:00', closes: '18:00' }];
+  it.each([
+    [1, ['cheap', 'near']],
+    [2, ['near', 'cheap']],
+    [3, ['cheap', 'near']],
+  ])('from Monday to Wednesday, with near closed on weekday %d, ranks %j', (day, expectedIds) => {
+    const openingHours = NEAR_SHOP.openingHours.filter(({ weekday }) => weekday !== day);
 
     const ranking = rankShops([{ ...NEAR_SHOP, openingHours }, CHEAP_SHOP]);
 
-    expect(listIds(ranking)).toEqual(['cheap', 'near']);
+    expect(listIds(ranking)).toEqual(expectedIds);
   });
 
   it('marks the best match, the lowest complete price and the closest shop', () => {

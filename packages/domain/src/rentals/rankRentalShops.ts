@@ -8,6 +8,7 @@ import {
   type RentalPackage,
   type RentalQuote,
 } from './quoteRental';
+import { getLastRentalDate } from './rentalDays';
 import type { LiftStation, RentalShop } from './shopSchemas';
 
 /** A user within this distance of a lift or of the resort's centre is at the resort. */
@@ -40,7 +41,8 @@ export interface RankedShop {
   liftDistance: ShopDistance;
   /** From the user when they are at the resort, and otherwise `liftDistance`. */
   distance: ShopDistance;
-  isClosedOnFirstDay: boolean;
+  /** The day of collection or of return on which the shop does not open at all. */
+  closedDay: 'first' | 'last' | null;
   badges: ShopBadge[];
 }
 
@@ -78,6 +80,15 @@ function findLiftDistance(
     : { origin: 'resortCenter', distanceM: calculateDistanceM(point, resortCenter) };
 }
 
+function findClosedDay(
+  { openingHours }: RentalShop,
+  firstWeekday: number,
+  lastWeekday: number,
+): RankedShop['closedDay'] {
+  if (isClosedAllDay(openingHours, firstWeekday)) return 'first';
+  return isClosedAllDay(openingHours, lastWeekday) ? 'last' : null;
+}
+
 function countGaps(quote: RentalQuote): Record<QuoteGap['type'] | 'missingBoard', number> {
   const counts = { missingBoard: 0, missing: 0, otherType: 0, lowerTier: 0, unpriced: 0 };
   for (const { gaps } of quote.packageQuotes) {
@@ -99,7 +110,7 @@ function buildSortKey(entry: RankedShop, { packages, trip }: RankingCriteria): n
   return [
     gapCounts.missingBoard,
     gapCounts.missing,
-    Number(entry.isClosedOnFirstDay),
+    Number(entry.closedDay !== null),
     gapCounts.otherType,
     gapCounts.lowerTier,
     gapCounts.unpriced,
@@ -129,7 +140,7 @@ function assignBadges(ranking: readonly RankedShop[]): void {
   if (!first || ranking.length === 1) return;
 
   const hasEveryItem = countGaps(first.quote).missing === 0;
-  if (hasEveryItem && !first.isClosedOnFirstDay) first.badges.push('bestMatch');
+  if (hasEveryItem && first.closedDay === null) first.badges.push('bestMatch');
 
   const fullyPriced = ranking.filter(({ quote }) => quote.isComplete && quote.totalCents !== null);
   if (fullyPriced.length > 1) {
@@ -152,6 +163,7 @@ export function rankRentalShops(
     userPosition !== null &&
     findLiftDistance(userPosition, stations, resortCenter).distanceM <= AT_RESORT_RADIUS_M;
   const firstWeekday = getWeekday(trip.firstDate);
+  const lastWeekday = getWeekday(getLastRentalDate(trip));
 
   const ranking = shops
     .map((shop) => {
@@ -163,7 +175,7 @@ export function rankRentalShops(
         distance: isUserAtResort
           ? { origin: 'user', distanceM: calculateDistanceM(userPosition, shop) }
           : liftDistance,
-        isClosedOnFirstDay: isClosedAllDay(shop.openingHours, firstWeekday),
+        closedDay: findClosedDay(shop, firstWeekday, lastWeekday),
         badges: [],
       };
       return { entry, sortKey: buildSortKey(entry, criteria) };

@@ -1,6 +1,6 @@
 import type { GeoBounds, GeoPoint } from '@traccia/domain/geo';
 
-const TAG_SIZE = { width: 64, height: 32 };
+const TAG_SIZE = { width: 64, height: 44 };
 
 export interface MapViewport {
   bounds: GeoBounds;

@@ -72,7 +72,7 @@ export function useShopText(entry: RankedShop, context: RankingContext): ShopTex
         ? null
         : formatPrice(quote.totalCents) + (quote.isComplete ? '' : '+'),
     caveats: [
-      ...(entry.isClosedOnFirstDay ? [t('rentalShops.shop.closedOnFirstDay')] : []),
+      ...(entry.closedDay ? [t(`rentalShops.shop.closedDay.${entry.closedDay}`)] : []),
       ...CAVEAT_GAP_TYPES.flatMap(describeGaps),
     ],
   };

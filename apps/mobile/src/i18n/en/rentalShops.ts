@@ -53,7 +53,7 @@ export const rentalShops = {
       lowerTier: 'Only a lower range of {{equipment}}',
     },
     childEquipment: '{{equipment}} for children',
-    closedOnFirstDay: 'Closed on your first day',
+    closedDay: { first: 'Closed on your first day', last: 'Closed on the day of your return' },
     aboveLowest: '{{difference}} more than the lowest price',
     estimate: 'Estimate',
     total: 'Total',

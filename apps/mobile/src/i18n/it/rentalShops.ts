@@ -56,7 +56,7 @@ export const rentalShops: Translations['rentalShops'] = {
       lowerTier: '{{equipment}} solo di gamma inferiore',
     },
     childEquipment: '{{equipment}} da bambino',
-    closedOnFirstDay: 'Chiuso nel tuo primo giorno',
+    closedDay: { first: 'Chiuso il giorno del ritiro', last: 'Chiuso il giorno della riconsegna' },
     aboveLowest: '{{difference}} in più del prezzo più basso',
     estimate: 'Preventivo',
     total: 'Totale',
