@@ -26,9 +26,9 @@ function advanceTime(durationMs: number): void {
   act(() => jest.advanceTimersByTime(durationMs));
 }
 
-/** Fake timers start after loading, which needs the real ones. */
+/** Fake timers start after loading, which needs the real ones, and leave React's scheduler alone. */
 function playWithFakeTimers(): void {
-  jest.useFakeTimers();
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
   pressButton('Play');
 }
 
