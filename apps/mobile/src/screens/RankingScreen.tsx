@@ -84,7 +84,7 @@ export function RankingScreen({ route: { params } }: RootScreenProps<'Ranking'>)
       {viewerEntry && (
         <BottomBar>
           <View style={styles.viewer}>
-            <RankingRow entry={viewerEntry} lastRank={entryCount} />
+            <RankingRow entry={viewerEntry} lastRank={Math.max(entryCount, viewerEntry.rank)} />
           </View>
         </BottomBar>
       )}

@@ -8,7 +8,7 @@ import { useRankingPages } from '../../hooks/trophy/trophyQueries';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { spacing } from '../../theme';
 import { Button, Card, CardGroup, ListRow, Notice, Skeleton, SkeletonRows, Text } from '../ui';
-import { RankingRow } from './RankingRow';
+import { MIN_WIDE_RANK, RankingRow } from './RankingRow';
 import { ScopeControl } from './ScopeControl';
 
 const ROW_COUNT = 5;
@@ -26,11 +26,12 @@ function RankingCard({ page, isFinished, onShowAll }: RankingCardProps): ReactEl
   const distantEntries = viewer && viewer.rank > ROW_COUNT ? page.viewerEntries : [];
   const topEntries = page.entries.slice(0, ROW_COUNT - distantEntries.length);
   const lastRank = viewer?.rank ?? ROW_COUNT;
+  const lastTopRank = lastRank < MIN_WIDE_RANK ? lastRank : ROW_COUNT;
 
   return (
     <Card style={styles.card}>
       {topEntries.map((entry) => (
-        <RankingRow key={entry.rank} entry={entry} lastRank={lastRank} />
+        <RankingRow key={entry.rank} entry={entry} lastRank={lastTopRank} />
       ))}
       {distantEntries.length > 0 && <Divider style={styles.divider} />}
       {distantEntries.map((entry) => (

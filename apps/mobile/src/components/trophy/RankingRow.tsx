@@ -10,6 +10,8 @@ import { Avatar, Figure, Text } from '../ui';
 
 const PODIUM_COLORS: ColorToken[] = ['goldText', 'onSurface', 'warning'];
 const DIGIT_WIDTH = 10;
+/** From this rank on, the number takes the avatar's room, so that the name stays legible. */
+export const MIN_WIDE_RANK = 1000;
 
 interface RankingRowProps {
   entry: RankingEntry;
@@ -41,9 +43,11 @@ export function RankingRow({ entry, lastRank }: RankingRowProps): ReactElement {
       <View style={{ minWidth: Math.max(2, formatNumber(lastRank).length) * DIGIT_WIDTH }}>
         <Figure value={formatNumber(rank)} size={20} color={rankColor} />
       </View>
-      <View style={[styles.avatar, isViewer && styles.viewerAvatar]}>
-        <Avatar username={username} size={32} />
-      </View>
+      {lastRank < MIN_WIDE_RANK && (
+        <View style={[styles.avatar, isViewer && styles.viewerAvatar]}>
+          <Avatar username={username} size={32} />
+        </View>
+      )}
       <View style={styles.identity}>
         <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
           {name}
