@@ -122,6 +122,7 @@ test('session summary', async ({ phone }) => {
   await phone.playPoints(points.slice(6200));
   await hideToast(phone);
   await stopRecording(phone);
+  await expect(page.getByTestId('comparison')).toBeAttached();
   await phone.capture('summary');
   await phone.pressButton(t('session.summary.discard'));
   await phone.capture('summary-discard');
@@ -197,4 +198,45 @@ test('unusual summaries', async ({ phone }) => {
   await phone.capture('track-unsaved');
   await phone.pressButton(t('track.unsaved.review'));
   await phone.capture('summary-stopped-automatically');
+});
+
+test('failures', async ({ phone }) => {
+  const { t, page } = phone;
+  await phone.launch({ username: 'nuovo' });
+  await startRecording(phone);
+  const { points } = await phone.playSampleDay({ runCount: 2 });
+  await phone.evaluate(
+    ({ standIns }, point) =>
+      standIns.location.emitPoints([{ ...point, t: standIns.clock.getTime() + 1000 }], true),
+    points.at(-1)!,
+  );
+  await page.evaluate(() => {
+    const chunkKey = Object.keys(localStorage).find((key) => key.endsWith('/chunk/1'))!;
+    localStorage.setItem(chunkKey, 'corrupt');
+  });
+  await phone.relaunch();
+  await phone.openTab('Track');
+  await phone.evaluate(({ standIns }) => {
+    standIns.location.startError = new Error('The system refused the task');
+  });
+  await phone.pressButton(t('track.resume'));
+  await phone.capture('track-gps-did-not-start');
+  await phone.pressButton(t('common.notNow'));
+
+  await stopRecording(phone);
+  await phone.capture('summary-damaged-and-simulated');
+  await phone.evaluate(({ services }) => {
+    services.journal.saveSession = () => Promise.reject(new Error('The disk is full'));
+  });
+  await phone.pressButton(t('session.summary.save'));
+  await phone.capture('summary-save-failed');
+
+  await phone.evaluate(({ services, standIns }) => {
+    standIns.location.startError = null;
+    return services.recorder.discard();
+  });
+  await phone.pressButton(t('common.back'));
+  await setStorageFull(phone);
+  await phone.pressButton(t('track.start'));
+  await phone.capture('track-no-room');
 });

@@ -50,13 +50,30 @@ describe('content', () => {
     expect(screen.getByLabelText(/^Altitude along the run/)).toBeOnTheScreen();
   });
 
-  it('announces a record over an earlier day', async () => {
+  async function openSummaryAfterShorterDay(): Promise<void> {
     await stopAfter(app.createSkiPoints({ runCount: 1 }));
     await app.recorder.save();
     app.platform.clock.advance(DAY_MS);
     await app.recorder.start();
-
     await openSummary(app.createSkiPoints({ runCount: 3 }));
+  }
+
+  it('announces no record until the journal has been downloaded', async () => {
+    await openSummaryAfterShorterDay();
+    await waitFor(() => expect(app.services.queryCache.client.isFetching()).toBe(0));
+    expect(screen.queryByText(/^New record/)).toBeNull();
+  });
+
+  it('announces a record over an earlier day', async () => {
+    app.api.respond('GET /sessions/changes', {
+      sessions: [],
+      deletedSessionIds: [],
+      cursor: 0,
+      hasMore: false,
+    });
+    await app.services.journalSync.synchronize();
+
+    await openSummaryAfterShorterDay();
 
     expect(await screen.findByText('New record: most runs')).toBeOnTheScreen();
     expect(screen.getByText('2 more than 17 January')).toBeOnTheScreen();

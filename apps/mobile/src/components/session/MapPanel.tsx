@@ -5,7 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../../hooks/useTheme';
 import type { MapPadding } from '../../platform/map';
-import { radii, spacing, TOUCH_TARGET_SIZE } from '../../theme';
+import { applyOpacity, mapColors, radii, spacing, TOUCH_TARGET_SIZE } from '../../theme';
 
 /** The edges of a full-bleed map that its `MapToolbar` and `MapPanel` cover. */
 export function useMapPadding(): MapPadding {
@@ -74,5 +74,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
+    boxShadow: `0 -6px 8px -4px ${applyOpacity(mapColors.label, 0.18)}`,
   },
 }));

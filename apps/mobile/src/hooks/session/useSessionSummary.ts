@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import type { SessionPhoto } from '../../components/session/Photos';
 import type { SessionRoute } from '../../components/session/sessionRoutes';
 import type { RootScreenProps } from '../../navigation/routes';
+import { useJournalQuery } from '../journal/useJournalQuery';
 import { useSavedSessions } from '../journal/useSavedSessions';
 import type { DaySession } from '../trophy/useDayPins';
 import { useServices } from '../useServices';
@@ -45,6 +46,12 @@ export function useSessionSummary({ session, summary }: StoppedSession): Summary
   const showToast = useToast();
   const { recorder, platform } = useServices();
   const savedSessions = useSavedSessions().data;
+  // A new phone does not know the user's records until it has downloaded the journal.
+  const isJournalComplete = useJournalQuery(
+    ['isRestored'],
+    (journal, userId) => journal.isRestored(userId),
+    false,
+  ).data;
   const { analysis, recording, resortName, timeZone } = summary;
   const { stats, resortId, isSuspect } = analysis;
   const localDate = getLocalDate(recording.startT, timeZone);
@@ -61,7 +68,9 @@ export function useSessionSummary({ session, summary }: StoppedSession): Summary
     isSuspect,
   };
   const comparison =
-    savedSessions && isCredible ? compareSession(journalSession, savedSessions) : null;
+    savedSessions && isJournalComplete && isCredible
+      ? compareSession(journalSession, savedSessions)
+      : null;
 
   const suspectReason = isSuspect ? 'suspect' : null;
   const ineligibleReason = session.hasMockLocation ? 'mock_location' : suspectReason;
