@@ -128,6 +128,12 @@ describe('maxSpeedKmh', () => {
     expect(analyzePoints(removeDeviceSpeeds(points)).stats.maxSpeedKmh).toBeCloseTo(36, 0);
   });
 
+  it('ignores a position that the receiver corrects in one step', () => {
+    const points = changePoints(runPoints, [50, 100], (point) => offsetPoint(point, 0, 28));
+
+    expect(analyzePoints(removeDeviceSpeeds(points)).stats.maxSpeedKmh).toBeCloseTo(36, 0);
+  });
+
   it('is not held across a gap', () => {
     const fastPoints = changePoints(runPoints, [39, 71], () => ({ speedMs: 15 }));
 

@@ -1,18 +1,8 @@
 import type { KeptPoints } from './KeptPoints';
+import { calculateMedianOf5 } from './median';
 
 const WINDOW_MS = 10_000;
 const MAX_NEIGHBOR_COUNT = 6;
-
-function calculateMedianOf3(a: number, b: number, c: number): number {
-  return Math.max(Math.min(a, b), Math.min(Math.max(a, b), c));
-}
-
-function calculateMedianOf5(a: number, b: number, c: number, d: number, e: number): number {
-  // The lowest and the highest of the first four cannot be the median.
-  const lower = Math.max(Math.min(a, b), Math.min(c, d));
-  const upper = Math.min(Math.max(a, b), Math.max(c, d));
-  return calculateMedianOf3(lower, upper, e);
-}
 
 /**
  * The median of five altitudes, spread evenly on both sides of `index`. Unlike a mean, it removes

@@ -1,4 +1,5 @@
 import type { KeptPoints } from './KeptPoints';
+import { calculateMedianOf3 } from './median';
 
 /** Points further apart than this are on the two sides of a gap. */
 export const MAX_POINT_INTERVAL_MS = 15_000;
@@ -21,6 +22,24 @@ const MIN_STRAIGHTNESS = 0.25;
 const MIN_SPIKE_STEP_M = 15;
 const MAX_SPIKE_STRAIGHTNESS = 0.4;
 
+function getStepSpeedMs(kept: KeptPoints, index: number): number {
+  return (kept.getPathM(index - 1, index) * 1000) / kept.getDurationMs(index - 1, index);
+}
+
+/** The median speed of the three steps around `index`, which one corrected position cannot raise. */
+function getSustainedStepSpeedMs(kept: KeptPoints, index: number): number {
+  const hasNeighbors =
+    index > 1 &&
+    index < kept.length - 1 &&
+    kept.getDurationMs(index, index + 1) <= MAX_POINT_INTERVAL_MS;
+  if (!hasNeighbors) return Infinity;
+  return calculateMedianOf3(
+    getStepSpeedMs(kept, index - 1),
+    getStepSpeedMs(kept, index),
+    getStepSpeedMs(kept, index + 1),
+  );
+}
+
 /**
  * The device's speed where the positions support it, and otherwise the speed of the positions.
  * Phones report 0 on slow lifts, so 0 stands only where the position rests on one side of it.
@@ -35,7 +54,9 @@ export function estimateSpeedMs(kept: KeptPoints, index: number): number {
   }
   const positionSpeedMs = (kept.getChordM(start, end) * 1000) / kept.getDurationMs(start, end);
   const maxSupportedSpeedMs = positionSpeedMs * SUPPORT_RATIO + SUPPORT_MARGIN_MS;
-  return speedMs && speedMs <= maxSupportedSpeedMs ? speedMs : positionSpeedMs;
+  return speedMs && speedMs <= maxSupportedSpeedMs
+    ? speedMs
+    : Math.min(positionSpeedMs, getSustainedStepSpeedMs(kept, index));
 }
 
 function isLeap(kept: KeptPoints, start: number): boolean {
