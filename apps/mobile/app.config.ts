@@ -19,6 +19,8 @@ const ENGLISH_PERMISSION_TEXTS = {
   NSCameraUsageDescription: 'Traccia uses the camera to pin your photos to your route.',
   NSHealthUpdateUsageDescription: 'Traccia saves your ski days to Health as workouts.',
   NSHealthShareUsageDescription: 'Traccia does not read your health data.',
+  // expo-location links Core Motion, and the App Store rejects such a binary without this text.
+  NSMotionUsageDescription: 'Traccia does not read your motion and fitness activity.',
 };
 
 const ITALIAN_PERMISSION_TEXTS: typeof ENGLISH_PERMISSION_TEXTS = {
@@ -30,6 +32,7 @@ const ITALIAN_PERMISSION_TEXTS: typeof ENGLISH_PERMISSION_TEXTS = {
   NSHealthUpdateUsageDescription:
     'Traccia salva le tue giornate di sci in Salute come allenamenti.',
   NSHealthShareUsageDescription: 'Traccia non legge i tuoi dati sanitari.',
+  NSMotionUsageDescription: 'Traccia non legge i tuoi dati di movimento e fitness.',
 };
 
 const config: ExpoConfig = {
@@ -98,7 +101,6 @@ const config: ExpoConfig = {
         isAndroidForegroundServiceEnabled: true,
         androidForegroundServiceIcon: NOTIFICATION_ICON,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
       },
     ],
     [

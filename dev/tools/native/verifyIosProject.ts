@@ -9,6 +9,7 @@ const EXPECTED_USAGE_KEYS = [
   'NSHealthUpdateUsageDescription',
   'NSLocationAlwaysAndWhenInUseUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  'NSMotionUsageDescription',
 ];
 const EXPECTED_BACKGROUND_MODES = ['fetch', 'location', 'processing'];
 /** expo-notifications always adds `aps-environment`. */

@@ -95,7 +95,7 @@ describe('Replay', () => {
 
   it('lets a screen reader move the position', async () => {
     await openReplay();
-    const slider = screen.getByRole('slider');
+    const slider = screen.getByRole('adjustable');
 
     fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
 

@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestApp, TEST_USER } from '@traccia/dev/testing/mobile/createTestApp';
+import { FakeBackButton } from '@traccia/dev/testing/mobile/FakeBackButton';
 import { renderApp } from '@traccia/dev/testing/mobile/renderApp';
+import { AccessibilityInfo } from 'react-native';
 
 async function openSignIn() {
   const app = await createTestApp();
@@ -19,6 +21,8 @@ async function submitCode(code) {
   fireEvent.changeText(await screen.findByLabelText('Six-digit code'), code);
   fireEvent.press(screen.getByRole('button', { name: 'Confirm' }));
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('Sign in', () => {
   it('requests a code with the username alone', async () => {
@@ -52,6 +56,29 @@ describe('Sign in', () => {
     requestCode('a');
 
     expect(await screen.findByText(/^Use 3 to 20 letters/)).toBeOnTheScreen();
+  });
+
+  it('announces an invalid username to screen readers', async () => {
+    await openSignIn();
+
+    requestCode('a');
+
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+        expect.stringMatching(/^Use 3 to 20 letters/),
+      ),
+    );
+  });
+
+  it("returns from the code to the username with Android's back button", async () => {
+    const backButton = new FakeBackButton();
+    await openSignIn();
+    requestCode('anna_neve');
+    await screen.findByText('Check your email');
+
+    backButton.press();
+
+    expect(screen.getByLabelText('Username')).toHaveDisplayValue('anna_neve');
   });
 
   it('offers Retry when the mail cannot be sent', async () => {

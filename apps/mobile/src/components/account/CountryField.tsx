@@ -2,7 +2,7 @@ import { splitSearchWords } from '@traccia/domain/resorts';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getCountryName, listCountries } from '../../i18n/countries';
 import { spacing } from '../../theme';
@@ -70,10 +70,7 @@ export function CountryField<Values extends FieldValues>({
       <CardGroup>
         <ListRow
           title={getCountryName(field.value, language)}
-          onPress={() => {
-            Keyboard.dismiss();
-            setIsListOpen(true);
-          }}
+          onPress={() => setIsListOpen(true)}
         />
       </CardGroup>
       <Text variant="secondary">{t('account.countryHint')}</Text>

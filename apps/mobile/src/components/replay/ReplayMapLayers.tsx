@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useReplayFrame, type ReplayPlayer } from '../../hooks/replay/useReplay';
 import { useServices } from '../../hooks/useServices';
-import { FLOATING_SHADOW, mapColors, radii } from '../../theme';
+import { mapColors, radii } from '../../theme';
 import { LIFT_ICONS } from '../map/liftIcons';
 import { ROUTE_WIDTH, ROUTE_Z_INDEX } from '../session/RouteLines';
 import { Icon } from '../ui';
@@ -77,6 +77,5 @@ const styles = StyleSheet.create({
     borderWidth: 3,
     borderColor: mapColors.casing,
     backgroundColor: mapColors.route,
-    boxShadow: FLOATING_SHADOW,
   },
 });

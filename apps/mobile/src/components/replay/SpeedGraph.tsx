@@ -135,7 +135,8 @@ export function SpeedGraph({ player, timeZone, height }: SpeedGraphProps): React
     <GestureDetector gesture={scrub}>
       <View
         accessible
-        role="slider"
+        // With `role="slider"`, iOS sets no trait and VoiceOver offers no increment.
+        accessibilityRole="adjustable"
         aria-label={t('replay.position')}
         aria-valuemin={0}
         aria-valuemax={100}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
 import { radii, spacing, TOUCH_TARGET_SIZE, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
@@ -14,15 +15,28 @@ interface NoticeProps {
 }
 
 /** A tinted line of status, such as stale content or a failed save. */
-export function Notice({ message, icon = 'alert-circle-outline', tone = 'warning', action }: NoticeProps): ReactElement {
+export function Notice({
+  message,
+  icon = 'alert-circle-outline',
+  tone = 'warning',
+  action,
+}: NoticeProps): ReactElement {
   const { foreground, background } = useTheme().tones[tone];
+  useAnnouncement(tone === 'error' ? message : undefined);
   return (
-    <View role={tone === 'error' ? 'alert' : undefined} style={[styles.notice, { backgroundColor: background }]}>
+    <View
+      role={tone === 'error' ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: background }]}
+    >
       <Icon name={icon} size={18} tint={foreground} />
-      <Text variant="secondary" style={[styles.message, { color: foreground }]}>{message}</Text>
+      <Text variant="secondary" style={[styles.message, { color: foreground }]}>
+        {message}
+      </Text>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="secondaryStrong" style={{ color: foreground }}>{action.label}</Text>
+          <Text variant="secondaryStrong" style={{ color: foreground }}>
+            {action.label}
+          </Text>
         </Touchable>
       )}
     </View>
@@ -30,7 +44,18 @@ export function Notice({ message, icon = 'alert-circle-outline', tone = 'warning
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.md, borderRadius: radii.control },
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.control,
+  },
   message: { flex: 1, paddingVertical: spacing.md },
-  action: { minHeight: TOUCH_TARGET_SIZE, minWidth: TOUCH_TARGET_SIZE, justifyContent: 'center', alignItems: 'center' },
+  action: {
+    minHeight: TOUCH_TARGET_SIZE,
+    minWidth: TOUCH_TARGET_SIZE,
+    justifyContent: 'center',
+    alignItems: 'center',
+  },
 });

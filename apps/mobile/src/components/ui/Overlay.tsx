@@ -1,19 +1,35 @@
-import { createContext, use, useEffect, useState, type Dispatch, type ReactElement, type ReactNode, type SetStateAction } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, KeyboardAvoidingView, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useTheme } from '../../hooks/useTheme';
 
 const OverlayCountContext = createContext<Dispatch<SetStateAction<number>>>(() => undefined);
 
-/** Draws overlays above `children`, and hides `children` from TalkBack while one is open. */
+/** Draws overlays above `children`, and hides `children` from screen readers while one is open. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const [overlayCount, setOverlayCount] = useState(0);
   return (
     <OverlayCountContext value={setOverlayCount}>
       <Portal.Host>
-        <View style={styles.fill} importantForAccessibility={overlayCount > 0 ? 'no-hide-descendants' : 'auto'}>
+        <View
+          // A view that is flattened only at times would reattach every screen and map below it.
+          collapsable={false}
+          style={styles.fill}
+          accessibilityElementsHidden={overlayCount > 0}
+          importantForAccessibility={overlayCount > 0 ? 'no-hide-descendants' : 'auto'}
+        >
           {children}
         </View>
       </Portal.Host>
@@ -43,14 +59,9 @@ export function Overlay({ label, justify, onClose, children }: OverlayProps): Re
     return () => setOverlayCount((count) => count - 1);
   }, [setOverlayCount]);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  // KeyboardAvoidingView does not avoid a keyboard that opened before it mounted.
+  useEffect(() => Keyboard.dismiss(), []);
+  useBackButton(onClose);
 
   return (
     <Portal>
@@ -63,7 +74,12 @@ export function Overlay({ label, justify, onClose, children }: OverlayProps): Re
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
       >
         <KeyboardAvoidingView behavior="padding" style={[styles.fill, { justifyContent: justify }]}>
-          <Pressable role="button" aria-label={t('common.dismiss')} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <Pressable
+            role="button"
+            aria-label={t('common.dismiss')}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
           {children}
         </KeyboardAvoidingView>
       </Animated.View>

@@ -21,40 +21,66 @@ interface SheetProps {
   children: ReactNode;
 }
 
+/** Renders in the portal, where the insets are the window's. A tab screen's bottom inset is 0. */
+function SheetFrame({ isTall, children }: { isTall: boolean; children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Animated.View
+      entering={FadeInDown.duration(200)}
+      style={[
+        styles.sheet,
+        isTall && styles.tallSheet,
+        {
+          marginTop: insets.top + spacing.lg,
+          paddingBottom: Math.max(insets.bottom, spacing.lg),
+        },
+      ]}
+      testID="sheet"
+    >
+      {children}
+    </Animated.View>
+  );
+}
+
 export function Sheet({
-  isVisible, title, subtitle, onClose, footer, isScrollable = true, children,
+  isVisible,
+  title,
+  subtitle,
+  onClose,
+  footer,
+  isScrollable = true,
+  children,
 }: SheetProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   if (!isVisible) return null;
 
   return (
     <Overlay label={title} justify="flex-end" onClose={onClose}>
-      <Animated.View
-        entering={FadeInDown.duration(200)}
-        style={[
-          styles.sheet,
-          !isScrollable && styles.tallSheet,
-          { marginTop: insets.top + spacing.lg, paddingBottom: Math.max(insets.bottom, spacing.lg) },
-        ]}
-      >
+      <SheetFrame isTall={!isScrollable}>
         <View style={styles.header}>
           <View style={styles.titles}>
-            <Text variant="subtitle" role="heading">{title}</Text>
+            <Text variant="subtitle" role="heading">
+              {title}
+            </Text>
             {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
           </View>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </View>
         {isScrollable ? (
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
         ) : (
           children
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </Animated.View>
+      </SheetFrame>
     </Overlay>
   );
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
 import { fontFamilies, radii, spacing } from '../../theme';
 import { Icon } from './Icon';
@@ -33,13 +34,29 @@ interface TextFieldProps extends InputProps {
   containerStyle?: StyleProp<ViewStyle>;
 }
 
-export function TextField({ label, hint, error, suffix, containerStyle, onFocus, onBlur, ...props }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  hint,
+  error,
+  suffix,
+  containerStyle,
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps): ReactElement {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
   return (
     <View style={[styles.field, containerStyle]}>
       <Text variant="label">{label}</Text>
-      <View style={[styles.frame, isFocused && styles.focusedFrame, Boolean(error) && styles.invalidFrame]}>
+      <View
+        style={[
+          styles.frame,
+          isFocused && styles.focusedFrame,
+          Boolean(error) && styles.invalidFrame,
+        ]}
+      >
         <ThemedInput
           aria-label={label}
           onFocus={(event) => {
@@ -54,7 +71,11 @@ export function TextField({ label, hint, error, suffix, containerStyle, onFocus,
         />
         {suffix ? <Text color="onSurfaceVariant">{suffix}</Text> : null}
       </View>
-      {error ? <Text variant="secondary" color="error" role="alert">{error}</Text> : null}
+      {error ? (
+        <Text variant="secondary" color="error" role="alert">
+          {error}
+        </Text>
+      ) : null}
       {hint && !error ? <Text variant="secondary">{hint}</Text> : null}
     </View>
   );
@@ -72,9 +93,21 @@ export function SearchField(props: SearchFieldProps): ReactElement {
   return (
     <View style={styles.searchFrame}>
       <Icon name="search" size={18} color="onSurfaceVariant" />
-      <ThemedInput aria-label={props.placeholder} autoCorrect={false} autoCapitalize="none" returnKeyType="search" {...props} />
+      <ThemedInput
+        aria-label={props.placeholder}
+        autoCorrect={false}
+        autoCapitalize="none"
+        returnKeyType="search"
+        {...props}
+      />
       {props.value !== '' && (
-        <IconButton icon="close-circle" variant="plain" color="onSurfaceVariant" label={t('common.clearSearch')} onPress={() => props.onChangeText('')} />
+        <IconButton
+          icon="close-circle"
+          variant="plain"
+          color="onSurfaceVariant"
+          label={t('common.clearSearch')}
+          onPress={() => props.onChangeText('')}
+        />
       )}
     </View>
   );

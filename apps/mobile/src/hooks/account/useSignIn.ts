@@ -1,8 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { AuthRequest, AuthVerification } from '@traccia/domain/accounts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBackButton } from '../useBackButton';
 import { useErrorMessage } from '../useErrorMessage';
 import { useServices } from '../useServices';
 import { useToast } from '../useToast';
@@ -26,6 +27,7 @@ export function useSignIn(): SignIn {
   const getErrorMessage = useErrorMessage();
   const [request, setRequest] = useState<AuthRequest | null>(null);
   const [isCodeStep, setIsCodeStep] = useState(false);
+  useBackButton(() => setIsCodeStep(false), useIsFocused() && isCodeStep);
 
   const resend = useMutation({
     mutationFn: (sameRequest: AuthRequest) => account.requestCode(sameRequest),

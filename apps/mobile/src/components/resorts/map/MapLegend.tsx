@@ -32,7 +32,7 @@ export function MapLegend({
         {DIFFICULTIES.filter((difficulty) =>
           slopes.some((slope) => slope.difficulty === difficulty),
         ).map((difficulty) => (
-          <Row key={difficulty} gap="xs">
+          <Row key={difficulty} accessible gap="xs">
             <DifficultyDot difficulty={difficulty} />
             <Text variant="secondaryStrong" aria-hidden>
               {t(`common.difficulty.${difficulty ?? 'unrated'}`)}
