@@ -93,7 +93,7 @@ export function ShareCard({ ref, achievement, format }: ShareCardProps): ReactEl
       <View>
         <Row gap="md">
           <CardText
-            numberOfLines={2}
+            numberOfLines={3}
             adjustsFontSizeToFit
             style={[
               styles.title,
