@@ -80,7 +80,11 @@ function createTheme(mode: 'dark' | 'light', colors: typeof DARK_COLORS): RaThem
         disabled: colors.onSurfaceVariant,
       },
       divider: colors.outline,
-      action: { selected: colors.primaryContainer },
+      action: {
+        selected: colors.primaryContainer,
+        hover: colors.surfaceVariant,
+        selectedOpacity: 0.1,
+      },
     },
     shape: { borderRadius: 12 },
     typography: {

@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { setUpTestApi, type TestUser } from '@traccia/dev/testing/api';
 import { createTestOperator } from '@traccia/dev/testing/api/operators';
 import { createSampleResort } from '@traccia/dev/testing/api/resorts';
+import { createTestUpload } from '@traccia/dev/testing/api/sessions';
 import { RENTAL_CSV_TEMPLATE } from '@traccia/domain/rentals';
 
 const HOUR_MS = 3_600_000;
@@ -67,6 +69,14 @@ describe('resorts', () => {
     await operator.delete('/operator/resorts/kronplatz');
 
     expect((await api.get('/resorts')).json()).toEqual([]);
+  });
+
+  it('refuses to delete a resort that has a session', async () => {
+    await operator.put(`/sessions/${randomUUID()}`, createTestUpload());
+
+    const response = await operator.delete('/operator/resorts/kronplatz');
+
+    expect([response.statusCode, response.json().code]).toEqual([409, 'resort_in_use']);
   });
 
   it('answers 409 for an id in use', async () => {
