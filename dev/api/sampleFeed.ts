@@ -22,4 +22,6 @@ export function registerSampleFeed(app: ApiInstance, { db, clock }: AppDependenc
     }
     await publication;
   });
+
+  app.addHook('preClose', async () => publication);
 }
