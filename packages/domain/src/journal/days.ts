@@ -1,5 +1,5 @@
+import { groupBy, sumBy } from '../collections';
 import type { SessionStats, TimeRange } from '../tracking';
-import { groupBy } from './groupBy';
 
 const KMH_PER_MS = 3.6;
 
@@ -24,8 +24,7 @@ export interface TrackedDay<Session extends JournalSession = JournalSession> {
 }
 
 export function mergeStats(statsList: readonly SessionStats[]): SessionStats {
-  const sumField = (field: keyof SessionStats): number =>
-    statsList.reduce((sum, stats) => sum + stats[field], 0);
+  const sumField = (field: keyof SessionStats): number => sumBy(statsList, (stats) => stats[field]);
   const distanceM = sumField('distanceM');
   const movingS = sumField('movingS');
   return {
@@ -44,9 +43,9 @@ export function mergeStats(statsList: readonly SessionStats[]): SessionStats {
 function findMainResortSession(sessions: readonly JournalSession[]): JournalSession | undefined {
   const resortSessions = sessions.filter((session) => session.resortId !== null);
   const getResortVerticalM = ({ resortId }: JournalSession): number =>
-    resortSessions
-      .filter((session) => session.resortId === resortId)
-      .reduce((sum, session) => sum + session.stats.verticalM, 0);
+    sumBy(resortSessions, (session) =>
+      session.resortId === resortId ? session.stats.verticalM : 0,
+    );
   return [...resortSessions].sort((a, b) => getResortVerticalM(b) - getResortVerticalM(a))[0];
 }
 

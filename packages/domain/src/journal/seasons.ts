@@ -1,6 +1,6 @@
+import { groupBy } from '../collections';
 import { countDaysBetween, getSkiSeason, getSkiSeasonDates } from '../time';
 import type { JournalSession, TrackedDay } from './days';
-import { groupBy } from './groupBy';
 
 export interface Totals {
   dayCount: number;

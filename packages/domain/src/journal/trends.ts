@@ -1,5 +1,5 @@
+import { groupBy } from '../collections';
 import { addDays, getWeekStart } from '../time';
-import { groupBy } from './groupBy';
 import { calculateTotals, getSeasonDayIndex, type JournalSeason, type Totals } from './seasons';
 
 export const TREND_METRICS = ['verticalM', 'distanceM', 'maxSpeedKmh', 'dayCount'] as const;

@@ -1,3 +1,4 @@
+import { groupBy } from '../collections';
 import { calculateDistanceM } from '../geo';
 import type { MappedSlope } from './features';
 
@@ -88,13 +89,8 @@ function getDisplayName(slope: MappedSlope, neighbors: readonly MappedSlope[]): 
  * are imported. A slope takes the id of its top way.
  */
 export function joinWays(ways: readonly MappedSlope[]): MappedSlope[] {
-  const waysBySkiAreas = new Map<string, MappedSlope[]>();
-  for (const way of [...ways].sort((a, b) => (a.id < b.id ? -1 : 1))) {
-    const key = way.skiAreaIds.join();
-    const group = waysBySkiAreas.get(key) ?? [];
-    group.push(way);
-    waysBySkiAreas.set(key, group);
-  }
+  const sortedWays = [...ways].sort((a, b) => (a.id < b.id ? -1 : 1));
+  const waysBySkiAreas = groupBy(sortedWays, ({ skiAreaIds }) => skiAreaIds.join());
   return [...waysBySkiAreas.values()].flatMap((group) => {
     const slopes = buildChains(group).map(mergeChain);
     return slopes.map((slope) => ({ ...slope, name: getDisplayName(slope, slopes) }));

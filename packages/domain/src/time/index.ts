@@ -1,2 +1,3 @@
+export * from './durations';
 export * from './localDate';
 export * from './skiSeason';

@@ -1,7 +1,8 @@
+import { DAY_MS } from './durations';
+
 /** A calendar date as `YYYY-MM-DD`. It has no time zone, and sorts as a string. */
 export type LocalDate = string;
 
-const DAY_MS = 86_400_000;
 const dateTimeFormats = new Map<string, Intl.DateTimeFormat>();
 
 /**
