@@ -15,6 +15,11 @@ export function getRuler(lat: number): CheapRuler {
   return ruler;
 }
 
+export function getMetersPerDegree(lat: number): { eastM: number; northM: number } {
+  const { kx, ky } = getRuler(lat);
+  return { eastM: kx, northM: ky };
+}
+
 /** The horizontal distance, within 0.1% up to 500 km. */
 export function calculateDistanceM(from: GeoPoint, to: GeoPoint): number {
   return getRuler((from.lat + to.lat) / 2).distance([from.lon, from.lat], [to.lon, to.lat]);

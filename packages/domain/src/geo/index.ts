@@ -1,4 +1,10 @@
 export * from './bounds';
-export { calculateDistanceM, interpolatePoint, offsetPoint, projectPoint } from './distance';
+export {
+  calculateDistanceM,
+  getMetersPerDegree,
+  interpolatePoint,
+  offsetPoint,
+  projectPoint,
+} from './distance';
 export * from './lines';
 export * from './types';

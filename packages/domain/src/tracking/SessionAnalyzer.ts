@@ -68,12 +68,12 @@ export class SessionAnalyzer {
     this.track = new MeasuredTrack(trailIndex, this.pauses);
   }
 
-  /** `points` can be in any order. Those older than the session or inside a pause are dropped. */
-  addPoints(points: readonly TrackPoint[]): void {
+  /** `points` can be in any order. Those before the session, in a pause or after `endT` are dropped. */
+  addPoints(points: readonly TrackPoint[], endT = Infinity): void {
     this.track.reserve(points.length);
     for (const point of sortByTime(points)) {
-      if (point.t < this.startT || this.pauses.overlaps(point.t, point.t)) continue;
-      this.track.addPoint(point);
+      const { t } = point;
+      if (t >= this.startT && t <= endT && !this.pauses.overlaps(t, t)) this.track.addPoint(point);
     }
   }
 

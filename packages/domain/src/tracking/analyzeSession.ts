@@ -11,7 +11,7 @@ export function analyzeSession(recording: Recording, trailIndex: TrailIndex): An
     analyzer.pause(pause.startT);
     analyzer.resume(pause.endT);
   }
-  analyzer.addPoints(recording.points.filter(({ t }) => t <= endT));
+  analyzer.addPoints(recording.points, endT);
 
   let route: RoutePoint[] | undefined;
   return {

@@ -1,4 +1,4 @@
-import { projectPoint } from '../../geo';
+import { getMetersPerDegree } from '../../geo';
 import type { TrackPoint } from '../types';
 import { growColumn } from './columns';
 
@@ -15,6 +15,8 @@ export class KeptPoints {
   private eastingsM: Float64Array = new Float64Array(0);
   private northingsM: Float64Array = new Float64Array(0);
   private pathLengthsM: Float64Array = new Float64Array(0);
+
+  private scale = { lat: NaN, eastM: 0, northM: 0 };
 
   get length(): number {
     return this.points.length;
@@ -37,7 +39,10 @@ export class KeptPoints {
     this.altitudesM[index] = point.altM ?? NaN;
     if (index === 0) return;
 
-    const { eastM, northM } = projectPoint(point, this.points[index - 1]!);
+    const previous = this.points[index - 1]!;
+    const scale = this.getScale(previous.lat);
+    const eastM = (point.lon - previous.lon) * scale.eastM;
+    const northM = (point.lat - previous.lat) * scale.northM;
     this.eastingsM[index] = this.eastingsM[index - 1]! + eastM;
     this.northingsM[index] = this.northingsM[index - 1]! + northM;
     this.pathLengthsM[index] = this.pathLengthsM[index - 1]! + this.getChordM(index - 1, index);
@@ -77,5 +82,13 @@ export class KeptPoints {
     let end = index;
     while (end < this.length - 1 && this.times[end + 1]! <= endT) end++;
     return end;
+  }
+
+  /** The length of a degree, looked up again only when the latitude changes by a hundredth. */
+  private getScale(lat: number): { eastM: number; northM: number } {
+    const roundedLat = Math.round(lat * 100) / 100;
+    if (roundedLat !== this.scale.lat)
+      this.scale = { lat: roundedLat, ...getMetersPerDegree(roundedLat) };
+    return this.scale;
   }
 }

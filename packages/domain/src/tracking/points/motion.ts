@@ -22,6 +22,10 @@ const MIN_STRAIGHTNESS = 0.25;
 const MIN_SPIKE_STEP_M = 15;
 const MAX_SPIKE_STRAIGHTNESS = 0.4;
 
+function isSupported(deviceSpeedMs: number, positionSpeedMs: number): boolean {
+  return deviceSpeedMs <= positionSpeedMs * SUPPORT_RATIO + SUPPORT_MARGIN_MS;
+}
+
 function getStepSpeedMs(kept: KeptPoints, index: number): number {
   return (kept.getPathM(index - 1, index) * 1000) / kept.getDurationMs(index - 1, index);
 }
@@ -46,6 +50,8 @@ function getSustainedStepSpeedMs(kept: KeptPoints, index: number): number {
  */
 export function estimateSpeedMs(kept: KeptPoints, index: number): number {
   const { speedMs } = kept.points[index]!;
+  if (speedMs && isSupported(speedMs, getStepSpeedMs(kept, index))) return speedMs;
+
   const start = kept.findWindowStart(index, SPEED_WINDOW_MS);
   const end = kept.findWindowEnd(index, SPEED_WINDOW_MS);
   if (speedMs === 0 && end > index) {
@@ -53,8 +59,7 @@ export function estimateSpeedMs(kept: KeptPoints, index: number): number {
     if (progressM < MAX_RESTING_PROGRESS_M) return 0;
   }
   const positionSpeedMs = (kept.getChordM(start, end) * 1000) / kept.getDurationMs(start, end);
-  const maxSupportedSpeedMs = positionSpeedMs * SUPPORT_RATIO + SUPPORT_MARGIN_MS;
-  return speedMs && speedMs <= maxSupportedSpeedMs
+  return speedMs && isSupported(speedMs, positionSpeedMs)
     ? speedMs
     : Math.min(positionSpeedMs, getSustainedStepSpeedMs(kept, index));
 }

@@ -81,8 +81,9 @@ export class LineIndex<Feature extends LineFeature> {
   /** One match for each line within `MATCH_RADIUS_M` of `point`. */
   matchLines(point: GeoPoint): LineMatch<Feature>[] {
     const { center, lines } = this.getCell(point);
-    const { eastM, northM } = projectPoint(point, center);
     const matches: LineMatch<Feature>[] = [];
+    if (lines.length === 0) return matches;
+    const { eastM, northM } = projectPoint(point, center);
     for (const { feature, lineLengthM, edges } of lines) {
       let offsetM = Infinity;
       let alongM = 0;
