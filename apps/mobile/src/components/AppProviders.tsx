@@ -2,7 +2,7 @@ import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/reac
 import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, ThemeProvider } from 'react-native-paper';
+import { ThemeProvider, useTheme as usePaperTheme } from 'react-native-paper';
 import { useStore } from 'zustand';
 import { ServicesContext } from '../hooks/useServices';
 import { ThemeContext } from '../hooks/useTheme';
@@ -21,15 +21,31 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
   const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
   const theme = isDark ? darkTheme : lightTheme;
 
-  const paperTheme = useMemo(() => {
-    const base = theme.isDark ? MD3DarkTheme : MD3LightTheme;
-    return { ...base, colors: { ...base.colors, ...theme.colors, outlineVariant: theme.colors.outline } };
-  }, [theme]);
+  // Importing MD3LightTheme or MD3DarkTheme would bundle every component of Paper.
+  const defaultPaperTheme = usePaperTheme();
+  const paperTheme = useMemo(
+    () => ({
+      ...defaultPaperTheme,
+      dark: theme.isDark,
+      colors: {
+        ...defaultPaperTheme.colors,
+        ...theme.colors,
+        outlineVariant: theme.colors.outline,
+      },
+    }),
+    [defaultPaperTheme, theme],
+  );
 
   const { connectivity, lifecycle } = services.platform;
-  useEffect(() => connectivity.subscribe((isOnline) => onlineManager.setOnline(isOnline)), [connectivity]);
+  useEffect(
+    () => connectivity.subscribe((isOnline) => onlineManager.setOnline(isOnline)),
+    [connectivity],
+  );
   useEffect(() => onlineManager.setOnline(connectivity.isOnline()), [connectivity]);
-  useEffect(() => lifecycle.subscribe((isForeground) => focusManager.setFocused(isForeground)), [lifecycle]);
+  useEffect(
+    () => lifecycle.subscribe((isForeground) => focusManager.setFocused(isForeground)),
+    [lifecycle],
+  );
 
   return (
     <ServicesContext value={services}>
