@@ -33,6 +33,19 @@ export function createAppServices(platform: PlatformServices): AppServices {
   ]).then(() => {
     startProfileSync(core);
     journalServices.journalSync.start();
+    void core.account.eraseDeletedUsers();
+  });
+
+  // The system can launch the app while its storage is unreadable, as before the first unlock.
+  async function retryRestore(): Promise<void> {
+    const { accountStore, settingsStore, account } = core;
+    const stores = [accountStore, settingsStore, rentalStore, social.store, recorder.promptsStore];
+    await Promise.all(stores.map((store) => store.retryHydration()));
+    await account.restore();
+    await account.eraseDeletedUsers();
+  }
+  platform.lifecycle.subscribe((isForeground) => {
+    if (isForeground) void retryRestore();
   });
 
   const watchController = new WatchController({ ...core, recorder, ready });

@@ -5,10 +5,12 @@ import { createPersistedStore, type PersistedStore } from './createPersistedStor
 interface AccountState {
   /** `null` while signed out. */
   user: User | null;
+  /** Accounts that the server has deleted, and whose data this phone has yet to erase. */
+  deletedUserIds: string[];
 }
 
 export type AccountStore = PersistedStore<AccountState>;
 
 export function createAccountStore(storage: KeyValueStorage): AccountStore {
-  return createPersistedStore<AccountState>(storage, 'account', { user: null });
+  return createPersistedStore<AccountState>(storage, 'account', { user: null, deletedUserIds: [] });
 }

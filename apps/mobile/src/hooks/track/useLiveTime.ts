@@ -1,8 +1,10 @@
+import { getSessionTime } from '../../services/recording/recordingHeader';
 import { useCurrentTime } from '../useCurrentTime';
 import { useRecordingState } from './useRecordingState';
 
-/** The current time, updated every second and never older than the newest point. */
+/** The session's time, updated every second and never older than the newest point. */
 export function useLiveTime(): number {
   const pointT = useRecordingState(({ live }) => live?.lastReceivedPoint?.t ?? 0);
-  return Math.max(useCurrentTime(1000), pointT);
+  const session = useRecordingState((state) => state.session);
+  return Math.max(getSessionTime(session, useCurrentTime(1000)), pointT);
 }

@@ -1,4 +1,11 @@
-import { authResultSchema, userSchema, type AuthRequest, type AuthResult, type AuthVerification, type UserUpdate } from '@traccia/domain/accounts';
+import {
+  authResultSchema,
+  userSchema,
+  type AuthRequest,
+  type AuthResult,
+  type AuthVerification,
+  type UserUpdate,
+} from '@traccia/domain/accounts';
 import type { PlatformServices } from '../../platform/PlatformServices';
 import type { AccountStore } from '../../store/accountStore';
 import { ApiClient, type Credentials } from '../api/ApiClient';
@@ -51,7 +58,9 @@ export class AccountService {
   }
 
   async verifyCode(verification: AuthVerification): Promise<void> {
-    await this.signIn(await this.api.requestJson('POST', '/auth/verify', authResultSchema, { body: verification }));
+    await this.signIn(
+      await this.api.requestJson('POST', '/auth/verify', authResultSchema, { body: verification }),
+    );
   }
 
   async signIn({ token, user }: AuthResult): Promise<void> {
@@ -82,8 +91,22 @@ export class AccountService {
     const userId = this.store.getState().user?.id;
     if (userId === undefined) return;
     await this.api.send('DELETE', '/me', { userId });
+    this.store.setState(({ deletedUserIds }) => ({ deletedUserIds: [...deletedUserIds, userId] }));
     await this.clearAccount();
-    await Promise.all(this.deletionHandlers.map((handler) => handler(userId)));
+    await this.eraseDeletedUsers();
+  }
+
+  /** Runs the deletion handlers. It never rejects: after a failure the next call runs them again. */
+  async eraseDeletedUsers(): Promise<void> {
+    for (const userId of this.store.getState().deletedUserIds) {
+      const results = await Promise.allSettled(
+        this.deletionHandlers.map((handler) => handler(userId)),
+      );
+      if (results.some(({ status }) => status === 'rejected')) continue;
+      this.store.setState(({ deletedUserIds }) => ({
+        deletedUserIds: deletedUserIds.filter((id) => id !== userId),
+      }));
+    }
   }
 
   private async requestUser(method: 'GET' | 'PATCH', body?: UserUpdate): Promise<void> {

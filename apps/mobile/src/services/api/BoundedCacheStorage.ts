@@ -24,12 +24,24 @@ export class BoundedCacheStorage {
     return this.storage.getItem(key);
   }
 
-  async setItem(key: string, value: string): Promise<void> {
+  /** Never rejects: on a full disk the value stays cached in memory only. */
+  setItem(key: string, value: string): Promise<void> {
+    return this.writeItem(key, value).catch(() => undefined);
+  }
+
+  removeItem(key: string): Promise<void> {
+    return this.storage.removeItem(key);
+  }
+
+  private async writeItem(key: string, value: string): Promise<void> {
     if (value.length > this.limits.maxValueLength) return this.removeItem(key);
     await this.queue.add(async () => {
       const lengthByKey = await this.readIndex();
       lengthByKey.delete(key);
-      let totalLength = [...lengthByKey.values()].reduce((sum, length) => sum + length, value.length);
+      let totalLength = [...lengthByKey.values()].reduce(
+        (sum, length) => sum + length,
+        value.length,
+      );
       for (const [oldestKey, length] of lengthByKey) {
         if (totalLength <= this.limits.maxTotalLength) break;
         await this.storage.removeItem(oldestKey);
@@ -42,11 +54,9 @@ export class BoundedCacheStorage {
     });
   }
 
-  removeItem(key: string): Promise<void> {
-    return this.storage.removeItem(key);
-  }
-
   private async readIndex(): Promise<Map<string, number>> {
-    return new Map(JSON.parse((await this.storage.getItem(INDEX_KEY)) ?? '[]') as [string, number][]);
+    return new Map(
+      JSON.parse((await this.storage.getItem(INDEX_KEY)) ?? '[]') as [string, number][],
+    );
   }
 }

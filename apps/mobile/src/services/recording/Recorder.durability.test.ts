@@ -2,6 +2,7 @@ import { TEST_USER } from '@traccia/dev/testing/mobile/createTestApp';
 import { RecordingApp } from '@traccia/dev/testing/recording/RecordingApp';
 import type { TrackPoint } from '@traccia/domain/tracking';
 import { CHUNK_POINT_COUNT } from './recordingStorage';
+import { AUTO_STOP_TIMEOUT_MS } from './UnsavedSession';
 
 const DISK_FULL_ERROR = new Error('SQLITE_FULL');
 
@@ -158,6 +159,23 @@ describe('after a kill', () => {
 
     keyValueStorage.readError = null;
     await relaunchedApp.play(points.slice(200));
+
+    await relaunchedApp.signIn(TEST_USER);
+    expect(await relaunchedApp.stopAndGetPoints()).toEqual(points);
+  });
+
+  it('stores held batches before it checks the automatic stop', async () => {
+    const app = await RecordingApp.createRecording();
+    const points = app.createSkiPoints({ runCount: 1 }).slice(0, 300);
+    const { keyValueStorage } = app.process.disk;
+    await app.play(points.slice(0, 100));
+    keyValueStorage.readError = new Error('The device is locked');
+    const relaunchedApp = await app.relaunch({ isTaskAlive: true });
+    await relaunchedApp.play(points.slice(100));
+    relaunchedApp.platform.clock.advance(AUTO_STOP_TIMEOUT_MS - 60_000);
+
+    keyValueStorage.readError = null;
+    await relaunchedApp.recorder.refresh();
 
     await relaunchedApp.signIn(TEST_USER);
     expect(await relaunchedApp.stopAndGetPoints()).toEqual(points);

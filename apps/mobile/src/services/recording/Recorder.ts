@@ -13,7 +13,7 @@ import {
 import type { CoreServices } from '../createCoreServices';
 import type { Journal } from '../journal/Journal';
 import { LocationTask } from './LocationTask';
-import { createHeader, type StopReason } from './recordingHeader';
+import { createHeader, getSessionTime, type StopReason } from './recordingHeader';
 import type { StartBlocker } from './startBlockers';
 import { TrailMapLoader } from './TrailMapLoader';
 import type { UnsavedSession } from './UnsavedSession';
@@ -39,7 +39,7 @@ export class Recorder {
 
   private readonly queue = new PQueue({ concurrency: 1 });
   private readonly batchListeners = new Set<(event: BatchEvent) => Promise<void>>();
-  private readonly pendingBatches: LocationBatch[] = [];
+  private readonly pendingBatches: { batch: LocationBatch; clockT: number }[] = [];
   private readonly locationTask: LocationTask;
   private readonly trailMapLoader: TrailMapLoader;
   private readonly sessions: UnsavedSessionList;
@@ -168,8 +168,10 @@ export class Recorder {
     });
   }
 
+  /** Rejects when storage cannot be read or written. */
   deleteUserData(userId: string): Promise<void> {
     return this.runOperation(async () => {
+      if (!this.sessions.isLoaded) throw new Error('deleteUserData requires readable storage');
       const sessions = this.sessions.all.filter(({ header }) => header.userId === userId);
       for (const session of sessions) await this.deleteSession(session);
     });
@@ -190,13 +192,16 @@ export class Recorder {
   }
 
   private getTime(): number {
-    return this.dependencies.platform.clock.getTime();
+    const { clock } = this.dependencies.platform;
+    return getSessionTime(this.sessions.running?.header, clock.getTime());
   }
 
+  /** Pending batches go first, so that a stop never overtakes points that have arrived. */
   private runOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
     const run = async (): Promise<Result> => {
       try {
         if (!this.sessions.isLoaded) await this.loadSessions();
+        await this.storePendingBatches();
         return await operation();
       } finally {
         this.publishState();
@@ -221,9 +226,9 @@ export class Recorder {
   }
 
   private async handleBatch(batch: LocationBatch): Promise<void> {
-    this.pendingBatches.push(batch);
-    const session = await this.runOperation(() => this.storePendingBatches());
-    if (!session || session.header.stop) return;
+    this.pendingBatches.push({ batch, clockT: this.dependencies.platform.clock.getTime() });
+    const session = await this.runOperation(async () => this.sessions.running);
+    if (!session) return;
     void this.trailMapLoader.loadNearLastPoint(session);
     const { header, status, lastPoint, trailMaps } = session;
     const { userId, hasMockLocation } = header;
@@ -231,19 +236,18 @@ export class Recorder {
     await Promise.allSettled([...this.batchListeners].map((listener) => listener(event)));
   }
 
-  private async storePendingBatches(): Promise<UnsavedSession | undefined> {
-    if (!this.sessions.isLoaded) return undefined;
+  private async storePendingBatches(): Promise<void> {
+    if (!this.sessions.isLoaded || this.pendingBatches.length === 0) return;
     const batches = this.pendingBatches.splice(0);
     const session = this.sessions.running;
     if (session) {
-      batches.forEach((batch) => session.addBatch(batch));
+      batches.forEach(({ batch, clockT }) => session.addBatch(batch, clockT));
       await this.writeSession(session);
       await this.stopIfDue();
     } else {
       // iOS can relaunch the task after its session has ended.
       await this.locationTask.stop();
     }
-    return session;
   }
 
   private async writeSession(session: UnsavedSession): Promise<void> {

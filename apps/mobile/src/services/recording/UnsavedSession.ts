@@ -1,4 +1,5 @@
 import { calculateBounds, type GeoBounds, type GeoPoint } from '@traccia/domain/geo';
+import { HOUR_MS, MINUTE_MS } from '@traccia/domain/time';
 import {
   analyzeSession,
   createTrailIndex,
@@ -16,15 +17,19 @@ import { LiveAnalysis } from './LiveAnalysis';
 import {
   createRecording,
   getLastActiveT,
+  getSessionTime,
   isPausedAt,
   type RecordingHeader,
   type StopReason,
 } from './recordingHeader';
 import { SessionWriter, type StoredSession } from './recordingStorage';
 
-export const AUTO_STOP_TIMEOUT_MS = 2 * 3_600_000;
+export const AUTO_STOP_TIMEOUT_MS = 2 * HOUR_MS;
 /** A relaunch that is quicker than this leaves no gap worth recording. */
-const MIN_GAP_MS = 60_000;
+const MIN_GAP_MS = MINUTE_MS;
+/** Times that differ by less than this count as read from the same clock. */
+const CLOCK_TOLERANCE_MS = MINUTE_MS;
+const POINT_INTERVAL_MS = 1000;
 
 /** One session from Start until Save or Discard. Changes stay in memory until `write`. */
 export class UnsavedSession {
@@ -73,11 +78,17 @@ export class UnsavedSession {
     return getLastActiveT(this.header, this.points.at(-1));
   }
 
-  addBatch(batch: LocationBatch): void {
-    const receivedPoints = batch.points
+  /** `clockT` is the phone's time when `batch` arrived. */
+  addBatch(batch: LocationBatch, clockT: number): void {
+    const sortedPoints = batch.points
       .filter(hasValidCoordinates)
       .map(roundTrackPoint)
       .sort((a, b) => a.t - b.t);
+    this.updateClockOffset(sortedPoints, clockT);
+    const receivedPoints = sortedPoints.map((point) => ({
+      ...point,
+      t: getSessionTime(this.header, point.t),
+    }));
     const newestPoint = receivedPoints.at(-1);
     if (newestPoint && newestPoint.t > (this.lastReceivedPoint?.t ?? 0))
       this.lastReceivedPoint = newestPoint;
@@ -181,6 +192,18 @@ export class UnsavedSession {
 
   remove(): Promise<void> {
     return this.writer.remove();
+  }
+
+  /**
+   * A point that agrees with the clock and still predates the session's last activity means that
+   * the clock was set back. Without an offset, every point would be dropped until it catches up.
+   */
+  private updateClockOffset(sortedPoints: readonly TrackPoint[], clockT: number): void {
+    const currentPoint = sortedPoints.find(({ t }) => Math.abs(t - clockT) < CLOCK_TOLERANCE_MS);
+    if (!currentPoint || this.status === 'paused') return;
+    const lagMs = this.lastActiveT - getSessionTime(this.header, currentPoint.t);
+    if (lagMs < 2 * CLOCK_TOLERANCE_MS) return;
+    this.updateHeader({ clockOffsetMs: this.header.clockOffsetMs + lagMs + POINT_INTERVAL_MS });
   }
 
   /** Stored points are in strict time order, so the live analysis and the summary see the same. */

@@ -32,6 +32,8 @@ export const recordingHeaderSchema = z.object({
   trim: timeRangeSchema.nullable(),
   photos: z.array(recordedPhotoSchema),
   hasMockLocation: z.boolean(),
+  /** Added to the phone's time. It is 0 unless the clock was set back during the session. */
+  clockOffsetMs: z.number(),
 });
 export type RecordingHeader = z.infer<typeof recordingHeaderSchema>;
 
@@ -48,7 +50,13 @@ export function createHeader({ id, userId }: RecordingKey, startT: number): Reco
     trim: null,
     photos: [],
     hasMockLocation: false,
+    clockOffsetMs: 0,
   };
+}
+
+/** Converts the phone's time to the session's, which does not go back. */
+export function getSessionTime(header: RecordingHeader | null | undefined, clockT: number): number {
+  return clockT + (header?.clockOffsetMs ?? 0);
 }
 
 /** The pauses up to `endT`, the current one included. */

@@ -3,7 +3,7 @@ import type { i18n } from 'i18next';
 import type { Translations } from '../../i18n/en';
 import type { RecordingState, RecordingStatus } from '../../store/recordingStore';
 import type { Formatters } from '../localization';
-import { getElapsedS } from '../recording/recordingHeader';
+import { getElapsedS, getSessionTime } from '../recording/recordingHeader';
 
 /** The speed of an older point is not the current speed. */
 const MAX_SPEED_AGE_MS = 15_000;
@@ -39,7 +39,8 @@ export function createSnapshot(
   { t }: i18n,
   { formatSpeed, formatDistance }: Formatters,
 ): WatchSnapshot {
-  const { state, time } = source;
+  const { state } = source;
+  const time = getSessionTime(state.session, source.time);
   const status = WATCH_STATUSES[state.status];
   const notice = status === 'stopped' ? 'save' : source.notice;
   const speedKmh = getCurrentSpeedKmh(state, time);
