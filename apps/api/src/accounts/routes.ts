@@ -34,7 +34,7 @@ export function registerAccountRoutes(app: ApiInstance, dependencies: AppDepende
       schema: { summary: 'Delete the account and its data', response: { 204: noContentSchema } },
     },
     async (request, reply) => {
-      await deleteAccount(dependencies, getUser(request).id);
+      await deleteAccount(dependencies, getUser(request));
       return reply.code(204).send();
     },
   );

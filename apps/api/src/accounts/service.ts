@@ -1,5 +1,5 @@
 import type { User, UserUpdate } from '@traccia/domain/accounts';
-import { deleteSignUpCodes } from '../auth/repository';
+import { deleteUserAuthCodes } from '../auth/repository';
 import { isUniqueViolation } from '../db/database';
 import type { AppDependencies } from '../dependencies';
 import { deletePosition } from '../friends/positionRepository';
@@ -36,13 +36,13 @@ export async function updateProfile(
 
 export async function deleteAccount(
   { db, mediaStorage }: AppDependencies,
-  userId: string,
+  user: User,
 ): Promise<void> {
   await db.transaction().execute(async (transaction) => {
-    const user = await lockUser(transaction, userId);
-    await deleteSignUpCodes(transaction, user.email);
-    await deleteUser(transaction, userId);
+    // Codes first and the user second, which is the lock order of `verifyAuthCode`.
+    await deleteUserAuthCodes(transaction, user);
+    await deleteUser(transaction, user.id);
     // Before the commit, so that a failure leaves an account to delete again and no orphaned file.
-    await mediaStorage.delete(getUserPhotosKey(userId));
+    await mediaStorage.delete(getUserPhotosKey(user.id));
   });
 }

@@ -191,6 +191,14 @@ describe('signing in', () => {
     expect((await verifyCode(code)).statusCode).toBe(200);
   });
 
+  it('refuses a code that the mail server did not accept', async () => {
+    const send = jest.spyOn(api.mailer, 'send').mockRejectedValue(new Error('SMTP is down'));
+    await requestCode({ username: 'giulia' });
+    const [unsentMail] = send.mock.calls[0]!;
+
+    expect((await verifyCode(extractAuthCode(unsentMail)!)).json().code).toBe('invalid_code');
+  });
+
   it('stores neither the code nor the token in plain text', async () => {
     const { token } = (await verifyCode(await receiveCode())).json();
     const code = await receiveCode();

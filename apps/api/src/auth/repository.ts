@@ -45,10 +45,11 @@ export async function deleteAuthCode(db: Database, id: string): Promise<void> {
   await db.deleteFrom('authCodes').where('id', '=', id).execute();
 }
 
-export async function deleteSignUpCodes(db: Database, email: string): Promise<void> {
+/** Deletes the user's sign-in codes, and the sign-up codes for the user's address. */
+export async function deleteUserAuthCodes(db: Database, { id, email }: User): Promise<void> {
   await db
     .deleteFrom('authCodes')
-    .where(sql`sign_up ->> 'email'`, '=', email)
+    .where((eb) => eb.or([eb('userId', '=', id), eb(sql`sign_up ->> 'email'`, '=', email)]))
     .execute();
 }
 

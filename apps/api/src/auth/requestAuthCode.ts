@@ -7,13 +7,14 @@ import {
 import { addMinutes } from 'date-fns';
 import { findUserByEmail, findUserByUsername } from '../accounts/repository';
 import { createUsernameTakenError } from '../accounts/service';
+import type { Database } from '../db/database';
 import type { AppDependencies } from '../dependencies';
 import { ApiError } from '../http/ApiError';
 import type { Mail } from '../mail/Mailer';
 import { createAuthCodeMail, createUsernameReminderMail } from './mails';
 import { consumeRateLimits, refundRateLimits, type RateLimit } from './rateLimits';
 import { insertAuthCode, type AuthCodeRow } from './repository';
-import { generateAuthCode, hashSecret } from './secrets';
+import { generateAuthCode, hashAuthCode } from './secrets';
 
 const MAX_PER_USERNAME_AND_ADDRESS = 5;
 const MAX_PER_USERNAME = 20;
@@ -32,69 +33,56 @@ function getRateLimits({ username, email }: AuthRequest, clientAddress: string):
   ];
 }
 
-async function createAuthCode(
-  { db, clock }: AppDependencies,
-  subject: Pick<AuthCodeRow, 'username' | 'userId' | 'signUp' | 'clientAddress'>,
-): Promise<string> {
-  const id = randomUUID();
-  const code = generateAuthCode();
-  await insertAuthCode(db, {
-    ...subject,
-    id,
-    signUp: subject.signUp && JSON.stringify(subject.signUp),
-    codeHash: hashSecret(`${id}:${code}`),
-    expiresAt: addMinutes(clock.getTime(), AUTH_CODE_LIFETIME_MINUTES),
-  });
-  return code;
+/** The mail to send, and the account or sign-up that the code is for. */
+interface CodeDelivery {
+  mail: Mail;
+  subject: Pick<AuthCodeRow, 'userId' | 'signUp'>;
 }
 
-async function prepareSignInMail(
-  dependencies: AppDependencies,
-  username: string,
-  clientAddress: string,
-): Promise<Mail> {
-  const user = await findUserByUsername(dependencies.db, username);
+async function prepareSignIn(db: Database, username: string, code: string): Promise<CodeDelivery> {
+  const user = await findUserByUsername(db, username);
   if (!user) throw new ApiError(404, 'unknown_username', `No account has username "${username}"`);
 
-  const subject = { username, userId: user.id, signUp: null, clientAddress };
-  return createAuthCodeMail(user.email, user.language, await createAuthCode(dependencies, subject));
+  return {
+    mail: createAuthCodeMail(user.email, user.language, code),
+    subject: { userId: user.id, signUp: null },
+  };
 }
 
-async function prepareSignUpMail(
-  dependencies: AppDependencies,
+/**
+ * An address in use gets a reminder in place of the code. The code is stored all the same, so that
+ * the responses to later attempts do not reveal which addresses have an account.
+ */
+async function prepareSignUp(
+  db: Database,
   signUp: SignUpRequest,
-  clientAddress: string,
-): Promise<Mail> {
+  code: string,
+): Promise<CodeDelivery> {
   const { username, email, language = 'en' } = signUp;
-  if (await findUserByUsername(dependencies.db, username)) throw createUsernameTakenError(username);
+  if (await findUserByUsername(db, username)) throw createUsernameTakenError(username);
 
-  // A code is stored for an address in use too, though never sent, so that the responses to
-  // later attempts do not reveal which addresses have an account.
-  const code = await createAuthCode(dependencies, {
-    username,
-    userId: null,
-    signUp,
-    clientAddress,
-  });
-  const owner = await findUserByEmail(dependencies.db, email);
-  return owner ? createUsernameReminderMail(owner) : createAuthCodeMail(email, language, code);
+  const owner = await findUserByEmail(db, email);
+  return {
+    mail: owner ? createUsernameReminderMail(owner) : createAuthCodeMail(email, language, code),
+    subject: { userId: null, signUp },
+  };
 }
 
 /** Mails a new code. Earlier codes stay valid, so a stranger's request locks nobody out. */
 export async function requestAuthCode(
-  dependencies: AppDependencies,
+  { db, clock, mailer }: AppDependencies,
   request: AuthRequest,
   clientAddress: string,
 ): Promise<void> {
-  const { db, clock, mailer } = dependencies;
   const limits = getRateLimits(request, clientAddress);
   await consumeRateLimits(db, limits, new Date(clock.getTime()));
 
   const { username, email, countryCode } = request;
-  const mail =
+  const code = generateAuthCode();
+  const { mail, subject } =
     email && countryCode
-      ? await prepareSignUpMail(dependencies, { ...request, email, countryCode }, clientAddress)
-      : await prepareSignInMail(dependencies, username, clientAddress);
+      ? await prepareSignUp(db, { ...request, email, countryCode }, code)
+      : await prepareSignIn(db, username, code);
 
   try {
     await mailer.send(mail);
@@ -104,4 +92,16 @@ export async function requestAuthCode(
       cause,
     });
   }
+
+  // Only after the mail: a failed request counts against no limit, so it must add no code to guess.
+  const id = randomUUID();
+  await insertAuthCode(db, {
+    id,
+    username,
+    userId: subject.userId,
+    signUp: subject.signUp && JSON.stringify(subject.signUp),
+    codeHash: hashAuthCode(id, code),
+    clientAddress,
+    expiresAt: addMinutes(clock.getTime(), AUTH_CODE_LIFETIME_MINUTES),
+  });
 }

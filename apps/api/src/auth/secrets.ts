@@ -12,3 +12,8 @@ export function generateAuthCode(): string {
 export function hashSecret(secret: string): string {
   return createHash('sha256').update(secret).digest('base64url');
 }
+
+/** Salted with the id of the code's row. */
+export function hashAuthCode(id: string, code: string): string {
+  return hashSecret(`${id}:${code}`);
+}

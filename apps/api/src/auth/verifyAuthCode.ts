@@ -11,7 +11,7 @@ import {
   lockAuthCodes,
   type AuthCodeRow,
 } from './repository';
-import { hashSecret } from './secrets';
+import { hashAuthCode } from './secrets';
 
 const MAX_ATTEMPTS = 5;
 /**
@@ -42,8 +42,7 @@ async function consumeAuthCode(
     return new ApiError(400, 'too_many_attempts', 'The code has no attempts left');
   }
 
-  const isMatch = ({ id, codeHash }: AuthCodeRow): boolean =>
-    codeHash === hashSecret(`${id}:${code}`);
+  const isMatch = ({ id, codeHash }: AuthCodeRow): boolean => codeHash === hashAuthCode(id, code);
   const match = usable.find(isMatch);
   if (match) {
     await deleteAuthCode(transaction, match.id);

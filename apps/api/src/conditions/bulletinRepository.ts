@@ -32,17 +32,23 @@ export function createBulletinRow(content: BulletinContent): Insertable<Bulletin
   };
 }
 
-/** A correction is a later bulletin for the same region that ends at the same time. */
+/**
+ * A correction is a later bulletin of the same source, for the same region, that ends at the same
+ * time. One that starts later than `bulletin` takes effect when it starts.
+ */
 function isCorrected(
   bulletin: RegionalBulletin,
   regionId: string,
   others: RegionalBulletin[],
+  now: Date,
 ): boolean {
   return others.some(
-    ({ regionIds, validUntil, issuedAt }) =>
+    ({ sourceName, regionIds, validFrom, validUntil, issuedAt }) =>
+      sourceName === bulletin.sourceName &&
       regionIds.includes(regionId) &&
       validUntil === bulletin.validUntil &&
-      issuedAt > bulletin.issuedAt,
+      issuedAt > bulletin.issuedAt &&
+      (validFrom <= bulletin.validFrom || validFrom <= now.toISOString()),
   );
 }
 
@@ -74,7 +80,7 @@ export async function findResortBulletins(
   const bulletins = rows.map(mapBulletinRow);
   return bulletins.filter((bulletin) =>
     bulletin.regionIds.some(
-      (id) => regionIds.includes(id) && !isCorrected(bulletin, id, bulletins),
+      (id) => regionIds.includes(id) && !isCorrected(bulletin, id, bulletins, now),
     ),
   );
 }

@@ -109,6 +109,40 @@ describe('publishing', () => {
     expect(await getBulletins()).toEqual([]);
   });
 
+  it('refuses a validity that ends after 2199', async () => {
+    const validTime = { startTime: '2027-01-15T16:00:00Z', endTime: '9999-12-31T23:59:59-02:00' };
+
+    const response = await publish({ ...createCaaml('low'), validTime });
+
+    expect(response.json().code).toBe('invalid_request');
+  });
+
+  it("does not treat another source's later bulletin as a correction", async () => {
+    await publish(createCaaml('high'));
+
+    await publish({
+      ...createCaaml('low'),
+      bulletinID: 'another-id',
+      publicationTime: '2027-01-15T16:45:00Z',
+      source: { provider: { name: 'Ski patrol' } },
+    });
+
+    expect((await getDangerLevels()).sort()).toEqual([1, 4]);
+  });
+
+  it('keeps a bulletin until its correction becomes valid', async () => {
+    await publish(createCaaml('high'));
+
+    await publish({
+      ...createCaaml('moderate'),
+      bulletinID: 'another-id',
+      publicationTime: '2027-01-15T16:45:00Z',
+      validTime: { startTime: '2027-01-16T07:00:00Z', endTime: '2027-01-16T16:00:00Z' },
+    });
+
+    expect(await getDangerLevels()).toEqual([4, 2]);
+  });
+
   it.each(['IT-EAST-15', 'another-id'])(
     'keeps a correction with the id %s when the earlier issue arrives after it',
     async (bulletinID) => {

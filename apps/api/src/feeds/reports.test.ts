@@ -64,6 +64,12 @@ describe('the weather feed', () => {
     expect((await getJson('')).weather.temperatureC).toBe(-9);
   });
 
+  it('rejects a forecast that is dated before 1970', async () => {
+    const response = await putWeather('base', -2, '0000-01-01T00:00:00+01:00');
+
+    expect(response.json().code).toBe('invalid_request');
+  });
+
   it('rejects a forecast that is dated in the future', async () => {
     const response = await putWeather('base', -2, '2027-01-15T17:06:00Z');
 

@@ -7,7 +7,7 @@ import {
   feedResultSchema,
   statusReportSchema,
 } from '@traccia/domain/feeds';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { getBearerToken } from '../auth/authentication';
 import { weatherQuerySchema } from '../conditions/routes';
@@ -38,11 +38,11 @@ export function registerFeedRoutes(app: ApiInstance, dependencies: AppDependenci
   const response = { 200: feedResultSchema };
   app.decorateRequest('feedName', '');
 
-  async function onRequest(request: FastifyRequest): Promise<void> {
+  async function onRequest(request: FastifyRequest, reply: FastifyReply): Promise<void> {
     const feed = await recordFeedTokenUse(db, getBearerToken(request), new Date(clock.getTime()));
     if (!feed) {
       // An unknown token gets 401 here, and a user's token goes on to the 403.
-      await app.authenticateUser(request);
+      await app.authenticateUser(request, reply);
       throw new ApiError(403, 'forbidden', 'Feed routes require a feed token');
     }
     request.feedName = feed.name;

@@ -15,14 +15,17 @@ export interface Contact {
 
 /**
  * Serializes the writes to the friendship and challenges of two users until the transaction
- * ends. The lock is advisory because a first request has no row to lock.
+ * ends, and holds off the deletion of either account. The lock is advisory because a first request
+ * has no row to lock.
  */
 export async function lockPair(
   transaction: Database,
   userId: string,
   otherUserId: string,
 ): Promise<void> {
-  const key = [userId, otherUserId].sort().join(':');
+  const userIds = [userId, otherUserId].sort();
+  await transaction.selectFrom('users').where('id', 'in', userIds).forKeyShare().execute();
+  const key = userIds.join(':');
   await sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(transaction);
 }
 

@@ -1,6 +1,6 @@
 import type { FriendRequestResult } from '@traccia/domain/social';
 import type { FastifyBaseLogger } from 'fastify';
-import { findUserByUsername } from '../accounts/repository';
+import { findUserById, findUserByUsername } from '../accounts/repository';
 import { consumeRateLimits } from '../auth/rateLimits';
 import { expirePairChallenges } from '../challenges/repository';
 import type { AppDependencies } from '../dependencies';
@@ -21,6 +21,10 @@ const MAX_REQUESTS_PER_HOUR = 30;
 /** Limits the notifications that repeated sending and canceling can cause. */
 const MAX_REQUESTS_PER_HOUR_TO_ONE_USER = 5;
 
+function createUserNotFoundError(username: string): ApiError {
+  return new ApiError(404, 'user_not_found', `No user has username "${username}"`);
+}
+
 function assertResendAllowed(previous: Friendship | undefined, now: Date): void {
   if (previous?.status !== 'declined' || !previous.respondedAt) return;
   const allowedAt = new Date(previous.respondedAt.getTime() + RESEND_DELAY_MS);
@@ -40,7 +44,7 @@ export async function sendFriendRequest(
   const { db, clock } = dependencies;
   const now = new Date(clock.getTime());
   const other = await findUserByUsername(db, username);
-  if (!other) throw new ApiError(404, 'user_not_found', `No user has username "${username}"`);
+  if (!other) throw createUserNotFoundError(username);
   if (other.id === userId) throw new ApiError(422, 'own_username', 'username is the sender');
 
   const limits = [
@@ -52,6 +56,7 @@ export async function sendFriendRequest(
   const events: NotificationEvent[] = [];
   const status = await db.transaction().execute(async (transaction) => {
     await lockPair(transaction, userId, other.id);
+    if (!(await findUserById(transaction, other.id))) throw createUserNotFoundError(username);
     const outgoing = await findFriendship(transaction, userId, other.id);
     const incoming = await findFriendship(transaction, other.id, userId);
 

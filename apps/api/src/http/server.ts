@@ -56,6 +56,19 @@ function disableKeepAliveOnClose(app: ApiInstance): void {
   });
 }
 
+/**
+ * The plugin's own hook runs after a route's hooks, so it would not count a request that fails
+ * authentication or matches no route.
+ */
+async function registerRateLimit(app: ApiInstance, maxRequestsPerMinute: number): Promise<void> {
+  await app.register(rateLimit, {
+    global: false,
+    max: maxRequestsPerMinute,
+    allowList: (request) => request.routeOptions.config?.rateLimit === false,
+  });
+  app.addHook('onRequest', app.rateLimit());
+}
+
 /** Creates a Fastify instance with the behaviour that all routes share. */
 export async function createServer(options: ServerOptions): Promise<ApiInstance> {
   const { logger, trustProxy, corsOrigins = [], maxRequestsPerMinute } = options;
@@ -81,7 +94,7 @@ export async function createServer(options: ServerOptions): Promise<ApiInstance>
     origin: corsOrigins,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
   });
-  if (maxRequestsPerMinute) await app.register(rateLimit, { max: maxRequestsPerMinute });
+  if (maxRequestsPerMinute) await registerRateLimit(app, maxRequestsPerMinute);
   await app.register(multipart);
   await app.register(etag, { weak: true });
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });

@@ -39,6 +39,12 @@ it('refuses U+0000 in text, which PostgreSQL cannot store', async () => {
   expect((await api.get('/resorts/%00')).json().code).toBe('invalid_request');
 });
 
+it("forbids caches to store a user's data", async () => {
+  const response = await (await createTestUser(api)).get('/friends');
+
+  expect(response.headers['cache-control']).toBe('no-store');
+});
+
 describe('the OpenAPI document', () => {
   it("describes a route's body and responses from its schemas", async () => {
     const { paths } = (await api.get('/openapi.json')).json();

@@ -54,6 +54,12 @@ beforeEach(async () => {
 });
 
 describe('resorts', () => {
+  it('stores a time zone in its canonical spelling', async () => {
+    await operator.post('/operator/resorts', { ...RESORT, timeZone: 'europe/rome' });
+
+    expect((await api.get('/resorts/monte-prova')).json().timeZone).toBe('Europe/Rome');
+  });
+
   it('shows an edit in a list that has already been served', async () => {
     await operator.post('/operator/resorts', RESORT);
     await api.get('/resorts');
@@ -96,6 +102,12 @@ describe('resorts', () => {
 });
 
 describe('lifts and slopes', () => {
+  it('ignores an id that is an unpaired surrogate', async () => {
+    const response = await operator.post('/operator/lifts/status', { ids: ['\ud800'], open: true });
+
+    expect(response.statusCode).toBe(204);
+  });
+
   it('closes several lifts at once', async () => {
     const ids = ['kronplatz-lift-korer', 'kronplatz-lift-ruis'];
 

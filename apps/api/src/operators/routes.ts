@@ -20,8 +20,7 @@ function registerScopedRoutes(scope: ApiInstance, dependencies: AppDependencies)
 
   // These hooks cover every route of the scope, so a new route cannot miss the role check.
   scope.addHook('onRequest', scope.authenticateUser);
-  scope.addHook('onRequest', async (request, reply) => {
-    reply.header('cache-control', 'no-store');
+  scope.addHook('onRequest', async (request) => {
     if (!(await isOperator(db, getUser(request).id))) {
       throw new ApiError(403, 'forbidden', 'The account does not have the operator role');
     }

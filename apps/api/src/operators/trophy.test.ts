@@ -45,6 +45,14 @@ it('refuses a season that overlaps another', async () => {
   expect([response.statusCode, response.json().code]).toEqual([409, 'season_overlap']);
 });
 
+it('refuses a season that ends after 2199', async () => {
+  const season = { ...SEASON, endsAt: '9999-12-31T23:59:59-02:00' };
+
+  const response = await operator.put(`/operator/seasons/${seasonId}`, season);
+
+  expect(response.json().code).toBe('invalid_request');
+});
+
 it('refuses a prize for an unknown season', async () => {
   const response = await operator.post('/operator/prizes', { ...PRIZE, seasonId: randomUUID() });
 

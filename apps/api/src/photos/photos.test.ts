@@ -90,6 +90,7 @@ describe('bad input', () => {
     ['payload_too_large', 'a file above the limit', { image: Buffer.alloc(MAX_PHOTO_BYTES + 1) }],
     ['invalid_request', 'a latitude of 91', { fields: { lat: '91', lon: '11' } }],
     ['invalid_request', 'lat without lon', { fields: { lat: '46' } }],
+    ['invalid_request', 'a blank position', { fields: { lat: '', lon: '' } }],
     ['invalid_request', 'a malformed time', { fields: { takenAt: 'yesterday' } }],
     ['session_not_found', 'an unknown session', { fields: { sessionId: randomUUID() } }],
   ])('responds with %s to %s and stores nothing', async (expectedCode, _, options) => {

@@ -146,10 +146,12 @@ export async function updateFeatureStatuses(
   reportedAt: Date,
 ): Promise<number> {
   await lockTrailFeatures(transaction);
+  const ids = statuses.map(({ id }) => id);
+  const openValues = statuses.map(({ open }) => open);
   const { rows } = await sql<{ id: string }>`
     update ${sql.table(table)} as feature
     set open = status.open, status_reported_at = ${reportedAt}
-    from jsonb_to_recordset(${JSON.stringify(statuses)}) as status(id text, open boolean)
+    from unnest(${ids}::text[], ${openValues}::boolean[]) as status(id, open)
     where feature.id = status.id
       and (status_reported_at is null or status_reported_at <= ${reportedAt})
     returning feature.id

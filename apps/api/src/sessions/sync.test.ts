@@ -37,6 +37,10 @@ describe('the change feed', () => {
     });
   });
 
+  it('refuses a cursor above the range of a version', async () => {
+    expect(await fetchChanges(2 ** 31)).toMatchObject({ code: 'invalid_request' });
+  });
+
   it("leaves out other users' sessions", async () => {
     await uploadTestSession(await createTestUser(api));
 
@@ -140,6 +144,15 @@ describe('deleting a session', () => {
     await user.delete(`/sessions/${deleted.id}`);
 
     expect([...api.mediaStorage.files.keys()]).toEqual([keptPhoto.remoteKey]);
+  });
+
+  it('removes a photo that was uploaded with sessionId in uppercase', async () => {
+    const { id } = await uploadTestSession(user);
+    await uploadTestPhoto(user, id.toUpperCase());
+
+    await user.delete(`/sessions/${id}`);
+
+    expect(api.mediaStorage.files.size).toBe(0);
   });
 
   it('keeps the session when its files cannot be deleted', async () => {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { instantSchema } from '../time';
 import { DUPLICATE_DATE_MESSAGE, hasUniqueDates } from './uniqueDates';
 
 const depthSchema = z.number().int().min(0).max(2000);
@@ -13,6 +14,6 @@ export const snowReportSchema = z.object({
     .array(z.object({ date: z.iso.date(), snowCm: z.number().min(0).max(500) }))
     .max(16)
     .refine(hasUniqueDates, DUPLICATE_DATE_MESSAGE),
-  reportedAt: z.iso.datetime({ offset: true }),
+  reportedAt: instantSchema,
 });
 export type SnowReport = z.infer<typeof snowReportSchema>;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { instantSchema } from '../time';
 import { DUPLICATE_DATE_MESSAGE, hasUniqueDates } from './uniqueDates';
 
 export const weatherPointSchema = z.enum(['base', 'summit']);
@@ -36,7 +37,7 @@ export const currentWeatherSchema = z.object({
 export type CurrentWeather = z.infer<typeof currentWeatherSchema>;
 
 export const hourlyWeatherSchema = z.object({
-  startsAt: z.iso.datetime({ offset: true }),
+  startsAt: instantSchema,
   condition: weatherConditionSchema,
   temperatureC: temperatureSchema,
 });
@@ -58,6 +59,6 @@ export const weatherSchema = z.object({
   hourly: z.array(hourlyWeatherSchema).max(168),
   daily: z.array(dailyWeatherSchema).max(16).refine(hasUniqueDates, DUPLICATE_DATE_MESSAGE),
   /** When the operator's feed obtained the forecast. */
-  fetchedAt: z.iso.datetime({ offset: true }),
+  fetchedAt: instantSchema,
 });
 export type Weather = z.infer<typeof weatherSchema>;

@@ -6,6 +6,7 @@ import {
   type ElevationBound,
 } from '../conditions';
 import { httpUrlSchema } from '../resorts';
+import { instantSchema } from '../time';
 
 const DANGER_LEVELS = {
   low: 1,
@@ -34,7 +35,6 @@ function createKeySchema<Key extends string>(mapping: Record<Key, unknown>): z.Z
   return z.literal(Object.keys(mapping) as Key[]);
 }
 
-const timeSchema = z.iso.datetime({ offset: true });
 const textSchema = z.string().max(20_000).nullish();
 const wordingSchema = z.object({ highlights: textSchema, comment: textSchema }).optional();
 const boundSchema = z
@@ -49,9 +49,9 @@ const scopeSchema = z.object({
 
 const caamlBulletinSchema = z.object({
   bulletinID: z.string().max(200).optional(),
-  publicationTime: timeSchema,
+  publicationTime: instantSchema,
   validTime: z
-    .object({ startTime: timeSchema, endTime: timeSchema })
+    .object({ startTime: instantSchema, endTime: instantSchema })
     .refine(
       ({ startTime, endTime }) => Date.parse(startTime) < Date.parse(endTime),
       'startTime must be before endTime',

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { httpUrlSchema } from '../resorts';
+import { instantSchema } from '../time';
 
 const statusListSchema = z
   .array(z.object({ id: z.string(), open: z.boolean().nullable() }))
@@ -12,14 +13,14 @@ const statusListSchema = z
 
 /** A lift or slope that is not listed keeps its status. `open: null` makes it unknown. */
 export const statusReportSchema = z.strictObject({
-  reportedAt: z.iso.datetime({ offset: true }),
+  reportedAt: instantSchema,
   lifts: statusListSchema,
   slopes: statusListSchema,
 });
 export type StatusReport = z.infer<typeof statusReportSchema>;
 
 export const cameraCaptureSchema = z.strictObject({
-  capturedAt: z.iso.datetime({ offset: true }),
+  capturedAt: instantSchema,
   /** For a camera that publishes each capture at a new address. */
   imageUrl: httpUrlSchema.optional(),
 });

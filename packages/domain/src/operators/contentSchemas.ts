@@ -8,6 +8,7 @@ import {
 } from '../conditions';
 import { geoPointSchema } from '../geo';
 import { httpUrlSchema, resortIdSchema } from '../resorts';
+import { instantSchema, timeZoneSchema } from '../time';
 import { difficultySchema, liftTypeSchema } from '../trailMaps';
 
 const nameSchema = z.string().trim().min(1).max(120);
@@ -18,15 +19,6 @@ const regionIdSchema = z
   .toUpperCase()
   .regex(/^[A-Z0-9][A-Z0-9-]{1,39}$/, 'Must be a region id such as IT-32-BZ-19');
 
-function isTimeZone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}
-
 const resortFieldsSchema = geoPointSchema.extend({
   /** Fixed once the resort exists, since feeds and links use it. */
   id: resortIdSchema,
@@ -36,7 +28,7 @@ const resortFieldsSchema = geoPointSchema.extend({
   valley: nameSchema,
   baseAltM: altitudeSchema,
   summitAltM: altitudeSchema,
-  timeZone: z.string().refine(isTimeZone, 'Must be a time zone such as Europe/Rome'),
+  timeZone: timeZoneSchema,
   avalancheRegionIds: z.array(regionIdSchema).max(20),
 });
 
@@ -116,8 +108,8 @@ export const bulletinInputSchema = z
     problems: z.array(avalancheProblemSchema).max(8),
     sourceName: nameSchema,
     sourceUrl: httpUrlSchema.nullable(),
-    validFrom: z.iso.datetime({ offset: true }),
-    validUntil: z.iso.datetime({ offset: true }),
+    validFrom: instantSchema,
+    validUntil: instantSchema,
   })
   .refine(({ validFrom, validUntil }) => Date.parse(validFrom) < Date.parse(validUntil), {
     path: ['validUntil'],

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { httpUrlSchema } from '../resorts';
+import { instantSchema } from '../time';
 import { prizeWinnerSchema, rankingScopeSchema } from '../trophy';
 
 const rankSchema = z.number().int().min(1).max(1000);
@@ -7,8 +8,8 @@ const rankSchema = z.number().int().min(1).max(1000);
 export const trophySeasonInputSchema = z
   .object({
     name: z.string().trim().min(1).max(80),
-    startsAt: z.iso.datetime({ offset: true }),
-    endsAt: z.iso.datetime({ offset: true }),
+    startsAt: instantSchema,
+    endsAt: instantSchema,
   })
   .refine(({ startsAt, endsAt }) => Date.parse(startsAt) < Date.parse(endsAt), {
     path: ['endsAt'],

@@ -1,23 +1,14 @@
 import { z } from 'zod';
+import { geoPointSchema } from '../geo';
 import { routeOutlineSchema } from '../journal/outline';
+import { instantSchema, timeZoneSchema } from '../time';
 import { sessionAnalysisSchema } from './analysisSchemas';
 
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 export const MAX_PHOTOS_PER_SESSION = 200;
 const MAX_PAUSE_COUNT = 1000;
-
-function isTimeZone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en', { timeZone }).format(0);
-    return true;
-  } catch {
-    return false;
-  }
-}
-
-const instantSchema = z.iso
-  .datetime()
-  .refine((instant) => instant >= '1970' && instant < '2200', 'Expected a year from 1970 to 2199');
+/** The largest PostgreSQL integer. */
+const MAX_CURSOR = 2 ** 31 - 1;
 
 const timeRangeSchema = z
   .object({ startT: z.number().nonnegative(), endT: z.number().nonnegative() })
@@ -53,7 +44,7 @@ export const sessionUploadSchema = z
     /** The encoded track in base64. */
     track: z.string(),
     /** An IANA name. It decides the local date of a session without a resort. */
-    deviceTimeZone: z.string().max(64).refine(isTimeZone, 'Expected an IANA time zone'),
+    deviceTimeZone: timeZoneSchema,
   })
   .refine(({ startedAt, endedAt }) => Date.parse(startedAt) <= Date.parse(endedAt), {
     path: ['endedAt'],
@@ -78,12 +69,15 @@ export const photoSchema = z.object({
 });
 export type Photo = z.infer<typeof photoSchema>;
 
+const decimalTextSchema = z.string().trim().min(1).transform(Number);
+
 /** The text fields of the multipart `PUT /photos/:id`. The image is the part named `file`. */
 export const photoFieldsSchema = z
   .object({
-    sessionId: z.uuid(),
-    lat: z.coerce.number().min(-90).max(90).optional(),
-    lon: z.coerce.number().min(-180).max(180).optional(),
+    /** In lowercase, like an id in a path, since it names the directory of the file. */
+    sessionId: z.uuid().toLowerCase(),
+    lat: decimalTextSchema.pipe(geoPointSchema.shape.lat).optional(),
+    lon: decimalTextSchema.pipe(geoPointSchema.shape.lon).optional(),
     takenAt: instantSchema,
   })
   .refine(({ lat, lon }) => (lat === undefined) === (lon === undefined), {
@@ -115,7 +109,7 @@ export type SessionTrack = z.infer<typeof sessionTrackSchema>;
 
 export const sessionChangesQuerySchema = z.object({
   /** The `cursor` of the previous page, or 0 for the whole journal. */
-  cursor: z.coerce.number().int().nonnegative().default(0),
+  cursor: z.coerce.number().int().nonnegative().max(MAX_CURSOR).default(0),
   limit: z.coerce.number().int().min(1).max(100).default(50),
 });
 export type SessionChangesQuery = z.infer<typeof sessionChangesQuerySchema>;

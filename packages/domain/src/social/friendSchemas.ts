@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { usernameSchema } from '../accounts';
 import { geoPointSchema } from '../geo';
+import { instantSchema } from '../time';
 
 /** What any signed-in user may know about another. */
 export const publicUserSchema = z.object({ id: z.uuid(), username: z.string() });
@@ -40,5 +41,5 @@ export const friendRequestResultSchema = z.object({
 });
 export type FriendRequestResult = z.infer<typeof friendRequestResultSchema>;
 
-export const positionUpdateSchema = geoPointSchema.extend({ recordedAt: z.iso.datetime() });
+export const positionUpdateSchema = geoPointSchema.extend({ recordedAt: instantSchema });
 export type PositionUpdate = z.infer<typeof positionUpdateSchema>;

@@ -1,3 +1,4 @@
 export * from './durations';
 export * from './localDate';
+export * from './schemas';
 export * from './skiSeason';
