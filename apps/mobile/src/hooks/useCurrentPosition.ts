@@ -1,6 +1,7 @@
 import type { TrackPoint } from '@traccia/domain/tracking';
 import { useEffect, useState } from 'react';
 import type { LocationAccess } from '../platform/location';
+import { useLocationAccess } from './useLocationAccess';
 import { useServices } from './useServices';
 
 interface CurrentPosition {
@@ -10,23 +11,17 @@ interface CurrentPosition {
   requestAccess(): Promise<boolean>;
 }
 
-function isUsable({ permission, areServicesEnabled }: LocationAccess): boolean {
-  return areServicesEnabled && (permission === 'whileUsing' || permission === 'always');
+function isUsable(access: LocationAccess | null): boolean {
+  if (!access?.areServicesEnabled) return false;
+  return access.permission === 'whileUsing' || access.permission === 'always';
 }
 
 /** Follows the phone's position while `isEnabled`, if the user has allowed location. */
 export function useCurrentPosition(isEnabled: boolean): CurrentPosition {
-  const { location, lifecycle } = useServices().platform;
-  const [hasAccess, setHasAccess] = useState(false);
+  const { location } = useServices().platform;
+  const { access, requestAccess } = useLocationAccess(isEnabled);
+  const hasAccess = isUsable(access);
   const [position, setPosition] = useState<TrackPoint | null>(null);
-
-  useEffect(() => {
-    if (!isEnabled) return undefined;
-    const updateAccess = (): void => void location.getAccess().then(isUsable).then(setHasAccess);
-    updateAccess();
-    // The user can change access in the system's settings and come back.
-    return lifecycle.subscribe(updateAccess);
-  }, [isEnabled, location, lifecycle]);
 
   useEffect(
     () => (isEnabled && hasAccess ? location.watchPosition(setPosition) : undefined),
@@ -36,10 +31,6 @@ export function useCurrentPosition(isEnabled: boolean): CurrentPosition {
   return {
     position,
     hasAccess,
-    requestAccess: async () => {
-      const isGranted = isUsable(await location.requestWhileUsingAccess());
-      setHasAccess(isGranted);
-      return isGranted;
-    },
+    requestAccess: async () => isUsable(await requestAccess()),
   };
 }

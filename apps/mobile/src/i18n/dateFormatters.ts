@@ -1,5 +1,5 @@
 import type { Language } from '@traccia/domain/accounts';
-import { countDaysBetween, getLocalDate, getLocalDateTime } from '@traccia/domain/time';
+import { MINUTE_MS, countDaysBetween, getLocalDate, getLocalDateTime } from '@traccia/domain/time';
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { it } from 'date-fns/locale/it';
@@ -85,7 +85,7 @@ export function createDateFormatters({
       return `${formatDate(date, dayCount < 180 ? 'short' : 'dayMonthYear')}, ${time}`;
     },
     formatAge: (t) => {
-      const minuteCount = Math.floor((clock.getTime() - t) / 60_000);
+      const minuteCount = Math.floor((clock.getTime() - t) / MINUTE_MS);
       const hourCount = Math.floor(minuteCount / 60);
       if (minuteCount < 1) return translate('common.age.now');
       if (hourCount < 1) return translate('common.age.minutes', { count: minuteCount });

@@ -8,8 +8,8 @@ import {
   createWeather,
   START_TIME,
 } from '@traccia/dev/testing/mobile/resortContent';
+import { MINUTE_MS } from '@traccia/domain/time';
 
-const MINUTE_MS = 60_000;
 const WEATHER_ROUTE = 'GET /resorts/kronplatz/weather?point=summit';
 
 async function renderTab(tab, bodyByContent, resortOverrides) {

@@ -1,9 +1,8 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { renderApp } from '@traccia/dev/testing/mobile/renderApp';
 import { RecordingApp } from '@traccia/dev/testing/recording/RecordingApp';
+import { DAY_MS } from '@traccia/domain/time';
 import type { TrackPoint } from '@traccia/domain/tracking';
-
-const DAY_MS = 86_400_000;
 
 let app: RecordingApp;
 

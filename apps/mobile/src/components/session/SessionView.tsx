@@ -3,13 +3,7 @@ import type { Run, SessionStats } from '@traccia/domain/tracking';
 import type { TrailMap } from '@traccia/domain/trailMaps';
 import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ScrollViewProps,
-} from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../../hooks/useTheme';
 import { mapColors, radii, spacing } from '../../theme';
@@ -49,7 +43,6 @@ interface SessionViewProps {
   children?: ReactNode;
   /** After the photos. */
   footer?: ReactNode;
-  refreshControl?: ScrollViewProps['refreshControl'];
   onDrivePress?(): void;
   /** A floating control for the run that the viewer shows. `closeViewer` comes before navigating. */
   renderRunAction?(run: Run, closeViewer: () => void): ReactNode;
@@ -77,7 +70,6 @@ export function SessionView(props: SessionViewProps): ReactElement {
   return (
     <View style={styles.fill}>
       <ScrollView
-        refreshControl={props.refreshControl}
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) =>
           setIsMapHidden(nativeEvent.contentOffset.y > mapHeight - radii.sheet - insets.top)

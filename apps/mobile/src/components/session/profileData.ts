@@ -1,3 +1,4 @@
+import { sumBy } from '@traccia/domain/collections';
 import type { RoutePoint, Segment } from '@traccia/domain/tracking';
 import { getDurationS, getPointsWithin, type SessionRoute } from './sessionRoutes';
 
@@ -29,9 +30,9 @@ export function createProfile(
   sessions: readonly SessionRoute[],
   segments: readonly Segment[],
 ): Profile | null {
-  const totalS = segments.reduce((sum, segment) => sum + getDurationS(segment), 0);
+  const totalS = sumBy(segments, getDurationS);
   const pointLists = segments.map((segment) => getPointsWithin(sessions, segment));
-  const pointCount = pointLists.reduce((sum, points) => sum + points.length, 0);
+  const pointCount = sumBy(pointLists, (points) => points.length);
   const stride = Math.max(1, Math.ceil(pointCount / MAX_PROFILE_POINT_COUNT));
 
   let offsetS = 0;

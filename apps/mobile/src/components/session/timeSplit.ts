@@ -1,3 +1,4 @@
+import { sumBy } from '@traccia/domain/collections';
 import type { Segment } from '@traccia/domain/tracking';
 import { getDurationS } from './sessionRoutes';
 
@@ -10,9 +11,10 @@ export interface TimeSplit {
 /** In seconds. Walking counts as resting, and a drive as nothing. */
 export function calculateTimeSplit(segments: readonly Segment[]): TimeSplit {
   const sumDurationS = (...types: Segment['type'][]): number =>
-    segments
-      .filter(({ type }) => types.includes(type))
-      .reduce((sum, segment) => sum + getDurationS(segment), 0);
+    sumBy(
+      segments.filter(({ type }) => types.includes(type)),
+      getDurationS,
+    );
   return {
     skiing: sumDurationS('run'),
     lifts: sumDurationS('lift'),

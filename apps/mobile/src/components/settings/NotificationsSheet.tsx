@@ -13,7 +13,7 @@ export function NotificationsSheet({ onClose }: { onClose(): void }): ReactEleme
   const [isAllowed, setIsAllowed] = useState(true);
 
   useEffect(() => {
-    if (isAnyOn) void notifications.requestAccess().then(setIsAllowed);
+    if (isAnyOn) notifications.requestAccess().then(setIsAllowed, () => setIsAllowed(false));
   }, [isAnyOn, notifications]);
 
   return (

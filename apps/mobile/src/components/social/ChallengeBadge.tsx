@@ -1,10 +1,9 @@
 import type { Challenge } from '@traccia/domain/social';
+import { HOUR_MS } from '@traccia/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { Badge } from '../ui';
-
-const HOUR_MS = 60 * 60_000;
 
 function TimeLeftBadge({ expiresAt }: { expiresAt: string }): ReactElement {
   const { t } = useTranslation();

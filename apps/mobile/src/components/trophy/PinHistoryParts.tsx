@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { sumBy } from '@traccia/domain/collections';
 import { sumPins, type PinCounts, type PinDay } from '@traccia/domain/trophy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,20 +13,20 @@ import { PinBreakdown } from './PinBreakdown';
 export function PinTotals({ days }: { days: readonly PinDay[] }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const sumBy = (key: keyof PinCounts): number => days.reduce((sum, day) => sum + day[key], 0);
-  const pins = days.reduce((sum, day) => sum + sumPins(day), 0);
+  const sumCounts = (key: keyof PinCounts): number => sumBy(days, (day) => day[key]);
+  const pins = sumBy(days, sumPins);
   return (
     <Card tone="gold" style={styles.totals}>
       <Figure value={formatNumber(pins)} unit={t('trophy.pinUnit', { count: pins })} size={48} />
       <StatRow>
-        <Stat label={t('trophy.history.days')} value={`+${formatNumber(sumBy('dayPins'))}`} />
+        <Stat label={t('trophy.history.days')} value={`+${formatNumber(sumCounts('dayPins'))}`} />
         <Stat
           label={t('trophy.history.vertical')}
-          value={`+${formatNumber(sumBy('verticalPins'))}`}
+          value={`+${formatNumber(sumCounts('verticalPins'))}`}
         />
         <Stat
           label={t('trophy.history.challenges')}
-          value={`+${formatNumber(sumBy('challengePins'))}`}
+          value={`+${formatNumber(sumCounts('challengePins'))}`}
         />
       </StatRow>
     </Card>

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@traccia/domain/time';
 import { getSeasonStatus, type TrophySeason } from '@traccia/domain/trophy';
 import { useId, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,8 +9,6 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useTheme } from '../../hooks/useTheme';
 import { spacing } from '../../theme';
 import { Card, Icon, Row, Text } from '../ui';
-
-const DAY_MS = 86_400_000;
 
 interface SeasonCardProps {
   season: TrophySeason;

@@ -55,7 +55,6 @@ export function useGpxImport(): GpxImport {
 
   const { mutate, isPending } = useMutation({
     mutationFn: importPickedFiles,
-    networkMode: 'always',
     onError: () => showToast(t('gpx.pickFailed'), 'error'),
     onSettled: () => setProgress(null),
   });

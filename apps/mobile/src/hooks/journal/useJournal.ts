@@ -1,3 +1,4 @@
+import { groupBy } from '@traccia/domain/collections';
 import {
   calculateVerticalChange,
   groupDaysIntoSeasons,
@@ -12,7 +13,7 @@ import type { SavedSession } from '../../services/journal';
 import { useCurrentTime } from '../useCurrentTime';
 import { useServices } from '../useServices';
 import { useUser } from '../useUser';
-import { useJournalQuery } from './useJournalQuery';
+import { useIsJournalRestored } from './useIsJournalRestored';
 import { useSavedSessions } from './useSavedSessions';
 
 export type SavedDay = TrackedDay<SavedSession>;
@@ -34,20 +35,16 @@ interface JournalState {
 }
 
 function listMonthItems(days: readonly SavedDay[]): JournalItem[] {
-  const months = new Set(days.map(({ localDate }) => localDate.slice(0, 7)));
-  return [...months].flatMap((month): JournalItem[] => [
+  const daysByMonth = groupBy(days, ({ localDate }) => localDate.slice(0, 7));
+  return [...daysByMonth].flatMap(([month, monthDays]): JournalItem[] => [
     { key: month, type: 'month', localDate: `${month}-01` },
-    ...days
-      .filter(({ localDate }) => localDate.startsWith(month))
-      .map((day, indexInMonth, monthDays): JournalItem => {
-        return {
-          key: day.localDate,
-          type: 'day',
-          day,
-          indexInMonth,
-          monthDayCount: monthDays.length,
-        };
-      }),
+    ...monthDays.map((day, indexInMonth): JournalItem => ({
+      key: day.localDate,
+      type: 'day',
+      day,
+      indexInMonth,
+      monthDayCount: monthDays.length,
+    })),
   ]);
 }
 
@@ -69,11 +66,7 @@ export function useJournal(): JournalState {
   const currentDate = getLocalDate(useCurrentTime(), platform.device.getTimeZone());
   const hasSyncFailed = useStore(journalSync.store, ({ status }) => status === 'failed');
   const sessions = useSavedSessions();
-  const isRestored = useJournalQuery(
-    ['isRestored'],
-    (journal, userId) => journal.isRestored(userId),
-    false,
-  );
+  const isRestored = useIsJournalRestored();
   const days = useMemo(() => groupSessionsIntoDays(sessions.data ?? []), [sessions.data]);
   const items = useMemo(() => listJournalItems(days, currentDate), [days, currentDate]);
   const error = sessions.error ?? isRestored.error;

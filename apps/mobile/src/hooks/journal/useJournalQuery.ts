@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { type Journal, JOURNAL_QUERY_KEY } from '../../services/journal';
+import { JOURNAL_QUERY_KEY } from '../../services/api/queryKeys';
+import type { Journal } from '../../services/journal';
 import { useServices } from '../useServices';
 import { useUser } from '../useUser';
 

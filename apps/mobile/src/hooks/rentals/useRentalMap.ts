@@ -6,10 +6,9 @@ import {
 } from '@traccia/domain/geo';
 import { filterRankedShops, type RankedShop, type ShopFilters } from '@traccia/domain/rentals';
 import type { TrailMap } from '@traccia/domain/trailMaps';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import type { RentalResort } from '../../navigation/routes';
-import { getTrailMapResource } from '../../services/resorts/resources';
-import { usePublicResource } from '../usePublicResource';
+import { useResortTrailMaps } from '../resorts/useResortTrailMaps';
 import { useRentalPlan } from './useRentalPlan';
 import { useShopRanking, type ShopRanking } from './useShopRanking';
 
@@ -27,8 +26,7 @@ export interface RentalMapState extends ShopRanking {
 
 export function useRentalMap(resort: RentalResort, filters: ShopFilters): RentalMapState {
   const shopRanking = useShopRanking(resort, useRentalPlan(resort));
-  const trailMap = usePublicResource(getTrailMapResource(resort.id)).copy?.value;
-  const trailMaps = useMemo(() => (trailMap ? [trailMap] : []), [trailMap]);
+  const trailMaps = useResortTrailMaps(resort.id);
   const [selectedShopId, selectShop] = useState<string>();
 
   const visibleShops = filterRankedShops(shopRanking.ranking, filters, shopRanking.context.now);

@@ -13,7 +13,7 @@ import {
 import type { LocalDate } from '@traccia/domain/time';
 import { useTranslation } from 'react-i18next';
 import type { RentalResort } from '../../navigation/routes';
-import { getRentalsResource } from '../../services/rentals/resources';
+import { getRentalsResource } from '../../services/resorts/resources';
 import { useCurrentPosition } from '../useCurrentPosition';
 import { usePublicResource, type ResourceState } from '../usePublicResource';
 import type { RentalPlan } from './useRentalPlan';

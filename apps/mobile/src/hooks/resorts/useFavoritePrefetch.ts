@@ -3,13 +3,13 @@ import { Image } from 'expo-image';
 import { useEffect } from 'react';
 import type { PublicResource } from '../../services/api/QueryCache';
 import {
+  getRentalsResource,
   getBulletinsResource,
   getCamerasResource,
   getSnowResource,
   getTrailMapResource,
   getWeatherResource,
 } from '../../services/resorts/resources';
-import { getRentalsResource } from '../../services/rentals/resources';
 import { useServices } from '../useServices';
 import { useSetting } from '../useSetting';
 

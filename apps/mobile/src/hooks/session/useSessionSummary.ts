@@ -11,7 +11,8 @@ import { useTranslation } from 'react-i18next';
 import type { SessionPhoto } from '../../components/session/Photos';
 import type { SessionRoute } from '../../components/session/sessionRoutes';
 import type { RootScreenProps } from '../../navigation/routes';
-import { useJournalQuery } from '../journal/useJournalQuery';
+import { findLocalIneligibleReason } from '../../services/journal';
+import { useIsJournalRestored } from '../journal/useIsJournalRestored';
 import { useSavedSessions } from '../journal/useSavedSessions';
 import type { DaySession } from '../trophy/useDayPins';
 import { useServices } from '../useServices';
@@ -47,15 +48,17 @@ export function useSessionSummary({ session, summary }: StoppedSession): Summary
   const { recorder, platform } = useServices();
   const savedSessions = useSavedSessions().data;
   // A new phone does not know the user's records until it has downloaded the journal.
-  const isJournalComplete = useJournalQuery(
-    ['isRestored'],
-    (journal, userId) => journal.isRestored(userId),
-    false,
-  ).data;
+  const isJournalComplete = useIsJournalRestored().data;
   const { analysis, recording, resortName, timeZone } = summary;
   const { stats, resortId, isSuspect } = analysis;
   const localDate = getLocalDate(recording.startT, timeZone);
-  const isCredible = stats.runCount > 0 && !isSuspect && !session.hasMockLocation;
+  const { hasMockLocation } = session;
+  const ineligibleReason = findLocalIneligibleReason({
+    ...summary,
+    hasMockLocation,
+    source: 'recorded',
+  });
+  const isCredible = stats.runCount > 0 && ineligibleReason === null;
   const { startT, endT } = recording;
   const journalSession = {
     id: session.id,
@@ -72,8 +75,6 @@ export function useSessionSummary({ session, summary }: StoppedSession): Summary
       ? compareSession(journalSession, savedSessions)
       : null;
 
-  const suspectReason = isSuspect ? 'suspect' : null;
-  const ineligibleReason = session.hasMockLocation ? 'mock_location' : suspectReason;
   const otherDaySessions = (savedSessions ?? []).filter(
     (saved) => saved.localDate === localDate && saved.id !== session.id,
   );

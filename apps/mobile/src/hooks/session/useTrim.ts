@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { MINUTE_MS } from '@traccia/domain/time';
 import {
   analyzeSession,
   createTrailIndex,
@@ -9,7 +10,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { useServices } from '../useServices';
 import type { StoppedSession } from './useStoppedSession';
 
-export const TRIM_STEP_MS = 60_000;
+export const TRIM_STEP_MS = MINUTE_MS;
 
 interface TrimControls {
   range: TimeRange;

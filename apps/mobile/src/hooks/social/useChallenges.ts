@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { challengeListSchema, challengeSchema, type Challenge } from '@traccia/domain/social';
 import type { z } from 'zod';
-import { CHALLENGES_QUERY_KEY } from '../../services/social/queryKeys';
+import { CHALLENGES_QUERY_KEY } from '../../services/api/queryKeys';
 import { useCurrentTime } from '../useCurrentTime';
 import { useIsOnline } from '../useIsOnline';
 import type { ResourceState } from '../usePublicResource';

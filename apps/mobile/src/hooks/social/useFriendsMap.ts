@@ -1,9 +1,7 @@
 import { calculateBounds, expandBounds, type GeoBounds, type GeoPoint } from '@traccia/domain/geo';
 import type { Friend, FriendLocation } from '@traccia/domain/social';
 import type { TrailMap } from '@traccia/domain/trailMaps';
-import { useMemo } from 'react';
-import { getTrailMapResource } from '../../services/resorts/resources';
-import { usePublicResource } from '../usePublicResource';
+import { useResortTrailMaps } from '../resorts/useResortTrailMaps';
 
 const MAP_MARGIN_M = 1100;
 
@@ -28,12 +26,12 @@ export function useFriendsMap(
   focusedFriend: LocatedFriend,
 ): FriendsMap {
   const { resortId } = focusedFriend.location;
-  const trailMap = usePublicResource(getTrailMapResource(resortId)).copy?.value;
+  const trailMaps = useResortTrailMaps(resortId);
   const points = friends
     .filter(({ location }) => location.resortId === resortId)
     .map(({ location }) => location.point);
   return {
-    trailMaps: useMemo(() => (trailMap ? [trailMap] : []), [trailMap]),
+    trailMaps,
     bounds: expandBounds(calculateBounds(points)!, MAP_MARGIN_M),
   };
 }

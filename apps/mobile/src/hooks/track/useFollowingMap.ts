@@ -1,4 +1,5 @@
 import { calculateBounds, expandBounds, type GeoBounds, type GeoPoint } from '@traccia/domain/geo';
+import { MINUTE_MS } from '@traccia/domain/time';
 import { sliceRoute } from '@traccia/domain/tracking';
 import { useEffect, useState, type RefObject } from 'react';
 import type { MapHandle } from '../../platform/map';
@@ -8,7 +9,7 @@ import { useWindowSize } from '../useWindowSize';
 import { useRecordingSubscription } from './useRecordingState';
 
 /** How much of the route the map fits. A short phone has room only for the current run. */
-const HISTORY_MS = { normal: 90 * 60_000, short: 2 * 60_000 };
+const HISTORY_MS = { normal: 90 * MINUTE_MS, short: 2 * MINUTE_MS };
 const MARGIN_M = 200;
 /** The map moves again when the skier comes this close to the edge of what it fitted. */
 const EDGE_DISTANCE_M = 80;

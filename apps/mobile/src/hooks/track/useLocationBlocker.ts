@@ -1,16 +1,8 @@
-import { useEffect, useState } from 'react';
 import { findLocationBlocker, type LocationBlocker } from '../../services/recording/startBlockers';
-import { useServices } from '../useServices';
+import { useLocationAccess } from '../useLocationAccess';
 
-/** Why location is unusable, read on mount and on each return from the system's settings. */
+/** Why location is unusable for recording. */
 export function useLocationBlocker(): LocationBlocker | null {
-  const { location, lifecycle } = useServices().platform;
-  const [blocker, setBlocker] = useState<LocationBlocker | null>(null);
-  useEffect(() => {
-    const updateBlocker = (): void =>
-      void location.getAccess().then(findLocationBlocker).then(setBlocker);
-    updateBlocker();
-    return lifecycle.subscribe(updateBlocker);
-  }, [location, lifecycle]);
-  return blocker;
+  const { access } = useLocationAccess();
+  return access && findLocationBlocker(access);
 }

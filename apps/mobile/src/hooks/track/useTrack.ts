@@ -54,8 +54,9 @@ export function useTrack(): Track {
   useEffect(() => {
     if (blocker === null) return undefined;
     return lifecycle.subscribe(async (isForeground) => {
-      if (isForeground && findLocationBlocker(await location.getAccess()) !== blocker)
-        setBlocker(null);
+      if (!isForeground) return;
+      const currentBlocker = await location.getAccess().then(findLocationBlocker, () => blocker);
+      if (currentBlocker !== blocker) setBlocker(null);
     });
   }, [blocker, lifecycle, location]);
 
@@ -133,7 +134,7 @@ export function useTrack(): Track {
     answerAlwaysOffer: (isAccepted) => {
       setDialog(null);
       recorder.promptsStore.setState({ hasSeenAlwaysOffer: true });
-      if (isAccepted) void location.requestAlwaysAccess();
+      if (isAccepted) location.requestAlwaysAccess().catch(() => undefined);
     },
     setDialog,
     dismissBlocker: () => setBlocker(null),

@@ -19,11 +19,10 @@ import {
   type TrophyCalendar,
 } from '@traccia/domain/trophy';
 import type { CachedCopy } from '../../services/api/QueryCache';
+import { TROPHY_QUERY_KEY } from '../../services/api/queryKeys';
 import { usePublicResource, type ResourceState } from '../usePublicResource';
 import { useServices } from '../useServices';
 import { useUser } from '../useUser';
-
-export const TROPHY_QUERY_KEY = 'trophy';
 
 /** The seasons and prizes. They are stored on the phone, so a summary shows its pins offline. */
 export function useTrophyCalendar(): ResourceState<TrophyCalendar> {

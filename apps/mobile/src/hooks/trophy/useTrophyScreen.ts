@@ -9,11 +9,12 @@ import {
   type TrophyCalendar,
 } from '@traccia/domain/trophy';
 import { useCallback } from 'react';
+import { TROPHY_QUERY_KEY } from '../../services/api/queryKeys';
 import { useCurrentTime } from '../useCurrentTime';
 import { useIsOnline } from '../useIsOnline';
 import type { ResourceState } from '../usePublicResource';
 import { useUser } from '../useUser';
-import { TROPHY_QUERY_KEY, useStanding, useTrophyCalendar } from './trophyQueries';
+import { useStanding, useTrophyCalendar } from './trophyQueries';
 
 type Season = TrophyCalendar['seasons'][number];
 
@@ -35,13 +36,13 @@ export interface TrophyScreenState {
 
 export function useTrophyScreen(): TrophyScreenState {
   const user = useUser();
-  const now = useCurrentTime();
+  const nowT = useCurrentTime();
   const isOnline = useIsOnline();
   const queryClient = useQueryClient();
   const calendar = useTrophyCalendar();
 
   // Between seasons a racer sees the final results, and everyone else what they can still join.
-  const { latest, upcoming } = selectSeasons(calendar.copy?.value.seasons ?? [], now);
+  const { latest, upcoming } = selectSeasons(calendar.copy?.value.seasons ?? [], nowT);
   const season = user?.trophyJoined ? (latest ?? upcoming) : (upcoming ?? latest);
   const standing = useStanding(season?.id ?? null);
 
@@ -60,7 +61,7 @@ export function useTrophyScreen(): TrophyScreenState {
     user,
     calendar,
     season,
-    status: season && getSeasonStatus(season, now),
+    status: season && getSeasonStatus(season, nowT),
     nextSeason: season === upcoming ? null : upcoming,
     standing: standing.data?.value ?? null,
     standingError: standing.error,

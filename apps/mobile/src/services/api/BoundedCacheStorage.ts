@@ -1,3 +1,4 @@
+import { sumBy } from '@traccia/domain/collections';
 import PQueue from 'p-queue';
 import type { KeyValueStorage } from '../../platform/storage';
 
@@ -38,10 +39,7 @@ export class BoundedCacheStorage {
     await this.queue.add(async () => {
       const lengthByKey = await this.readIndex();
       lengthByKey.delete(key);
-      let totalLength = [...lengthByKey.values()].reduce(
-        (sum, length) => sum + length,
-        value.length,
-      );
+      let totalLength = value.length + sumBy([...lengthByKey], ([, length]) => length);
       for (const [oldestKey, length] of lengthByKey) {
         if (totalLength <= this.limits.maxTotalLength) break;
         await this.storage.removeItem(oldestKey);

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@traccia/domain/time';
 import PQueue from 'p-queue';
 import { createStore } from 'zustand/vanilla';
 import type { Database } from '../../db/Database';
@@ -10,12 +11,13 @@ import type { AccountStore } from '../../store/accountStore';
 import type { ApiClient } from '../api/ApiClient';
 import type { Journal } from './Journal';
 import type { LoadedDay } from './loadDay';
+import { getPhotoPath } from './photoPath';
 import { SessionApi } from './SessionApi';
 import { SyncPass } from './SyncPass';
 
 const MAX_CONCURRENT_DOWNLOAD_COUNT = 2;
 const FIRST_RETRY_DELAY_MS = 5_000;
-const MAX_RETRY_DELAY_MS = 5 * 60_000;
+const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 
 interface JournalSyncDependencies extends Pick<
   PlatformServices,
@@ -107,7 +109,7 @@ export class JournalSync {
 
   private async downloadPhoto(userId: string, photoId: string): Promise<void> {
     const { api, files, journal } = this.dependencies;
-    const path = `photos/${photoId}.jpg`;
+    const path = getPhotoPath(photoId);
     await files.writeBytes(path, await new SessionApi(api, userId).fetchPhoto(photoId));
     await journal.edit(userId, 'sync', async (edit) => {
       const isPhotoSaved = await setPhotoPath(edit.sql, userId, photoId, path);

@@ -1,10 +1,8 @@
 import { Database } from '../../db/Database';
+import { CHALLENGES_QUERY_KEY, JOURNAL_QUERY_KEY, TROPHY_QUERY_KEY } from '../api/queryKeys';
 import type { CoreServices } from '../createCoreServices';
 import { Journal } from './Journal';
 import { JournalSync } from './JournalSync';
-
-/** The first key of every query that reads the journal. They refresh after each change. */
-export const JOURNAL_QUERY_KEY = 'journal';
 
 export interface JournalServices {
   journal: Journal;
@@ -17,10 +15,6 @@ export function createJournalServices(core: CoreServices): JournalServices {
   const { connectivity, files, healthStore, lifecycle } = platform;
   const database = new Database(() => platform.openDatabase());
 
-  function invalidateQueries(key: string): void {
-    void queryCache.client.invalidateQueries({ queryKey: [key] });
-  }
-
   const journal = new Journal({
     database,
     files,
@@ -30,7 +24,7 @@ export function createJournalServices(core: CoreServices): JournalServices {
       return user?.id === userId && user.healthSync;
     },
   });
-  journal.subscribe(() => invalidateQueries(JOURNAL_QUERY_KEY));
+  journal.subscribe(() => void queryCache.invalidateQueries(JOURNAL_QUERY_KEY));
   account.addDeletionHandler((userId) => journal.deleteLocalCopy(userId));
 
   const journalSync = new JournalSync({
@@ -42,8 +36,8 @@ export function createJournalServices(core: CoreServices): JournalServices {
     lifecycle,
     files,
     onSessionsChange: () => {
-      invalidateQueries('trophy');
-      invalidateQueries('challenges');
+      void queryCache.invalidateQueries(TROPHY_QUERY_KEY);
+      void queryCache.invalidateQueries(CHALLENGES_QUERY_KEY);
     },
   });
   return { journal, journalSync };

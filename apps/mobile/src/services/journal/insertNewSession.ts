@@ -1,5 +1,9 @@
 import { createRouteOutline } from '@traccia/domain/journal';
-import type { IneligibleReason, SessionSource } from '@traccia/domain/sessions';
+import {
+  findIneligibleReason,
+  type IneligibleReason,
+  type SessionSource,
+} from '@traccia/domain/sessions';
 import { getLocalDate } from '@traccia/domain/time';
 import { type AnalyzedSession, encodeTrack, type Recording } from '@traccia/domain/tracking';
 import { type SavedPhoto, upsertPhoto } from '../../db/repositories/photoRepository';
@@ -23,10 +27,24 @@ export interface NewSession {
   photos: readonly (Pick<SavedPhoto, 'id' | 'lat' | 'lon' | 'takenT'> & { path: string })[];
 }
 
-function findIneligibleReason(session: NewSession): IneligibleReason | null {
-  if (session.source === 'imported') return 'imported';
-  if (session.hasMockLocation) return 'mock_location';
-  return session.analysis.isSuspect ? 'suspect' : null;
+/** The reasons that the phone can know. Only the server finds `future` and `overlap`. */
+export function findLocalIneligibleReason({
+  source,
+  hasMockLocation,
+  recording,
+  analysis,
+}: Pick<
+  NewSession,
+  'source' | 'hasMockLocation' | 'recording' | 'analysis'
+>): IneligibleReason | null {
+  return findIneligibleReason({
+    source,
+    hasMockLocations: hasMockLocation,
+    isSuspect: analysis.isSuspect,
+    endT: recording.endT,
+    receivedT: recording.endT,
+    overlapsEarlierSession: false,
+  });
 }
 
 /** Inserts the session's rows and queues its uploads. */
@@ -44,7 +62,7 @@ export async function insertNewSession(sql: SqlConnection, session: NewSession):
     isSuspect: analysis.isSuspect,
     source: session.source,
     hasMockLocation: session.hasMockLocation,
-    ineligibleReason: findIneligibleReason(session),
+    ineligibleReason: findLocalIneligibleReason(session),
   });
   await upsertRoute(sql, userId, sessionId, {
     pauses: recording.pauses,

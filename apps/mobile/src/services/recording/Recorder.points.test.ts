@@ -1,9 +1,9 @@
 import { RecordingApp } from '@traccia/dev/testing/recording/RecordingApp';
 import { MAX_PHOTOS_PER_SESSION } from '@traccia/domain/sessions';
+import { MINUTE_MS } from '@traccia/domain/time';
 import { MAX_TRACK_POINT_COUNT } from '@traccia/domain/tracking';
 import { AUTO_STOP_TIMEOUT_MS } from './UnsavedSession';
 
-const MINUTE_MS = 60_000;
 const DESCENT = { gainM: -200, speedMs: 10 };
 
 let app: RecordingApp;

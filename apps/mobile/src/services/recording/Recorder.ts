@@ -12,6 +12,7 @@ import {
 } from '../../store/recordingStore';
 import type { CoreServices } from '../createCoreServices';
 import type { Journal } from '../journal/Journal';
+import { getPhotoPath } from '../journal/photoPath';
 import { LocationTask } from './LocationTask';
 import { createHeader, getSessionTime, type StopReason } from './recordingHeader';
 import type { StartBlocker } from './startBlockers';
@@ -143,7 +144,7 @@ export class Recorder {
       if (session.header.photos.length >= MAX_PHOTOS_PER_SESSION) return 'limitReached';
       const id = device.createUuid();
       const { lat = null, lon = null } = session.getPosition() ?? {};
-      const photo = { id, lat, lon, takenT: this.getTime(), path: `photos/${id}.jpg` };
+      const photo = { id, lat, lon, takenT: this.getTime(), path: getPhotoPath(id) };
       await files.moveToDocuments(sourceUri, photo.path);
       session.updateHeader({ photos: [...session.header.photos, photo] });
       await this.writeSession(session);

@@ -1,3 +1,4 @@
+import { sumBy } from '@traccia/domain/collections';
 import type { Recording, TimeRange, TrackPoint } from '@traccia/domain/tracking';
 import { z } from 'zod';
 
@@ -82,10 +83,7 @@ export function getLastActiveT(
 /** The time spent recording up to `t`. */
 export function getElapsedS(header: RecordingHeader, t: number): number {
   const endT = header.stop?.endT ?? t;
-  const pausedMs = getPausesUntil(header, endT).reduce(
-    (sum, pause) => sum + pause.endT - pause.startT,
-    0,
-  );
+  const pausedMs = sumBy(getPausesUntil(header, endT), (pause) => pause.endT - pause.startT);
   return Math.max(0, Math.floor((endT - header.startT - pausedMs) / 1000));
 }
 

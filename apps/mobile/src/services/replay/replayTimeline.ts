@@ -1,4 +1,5 @@
 import { interpolatePoint } from '@traccia/domain/geo';
+import { MINUTE_MS } from '@traccia/domain/time';
 import {
   findRouteIndex,
   sliceRoute,
@@ -8,7 +9,7 @@ import {
 } from '@traccia/domain/tracking';
 
 /** A gap in the recording, such as a lift ride without points, plays for at most this long. */
-const MAX_STEP_MS = 60_000;
+const MAX_STEP_MS = MINUTE_MS;
 
 interface Keyframe {
   /** The position in the replay, in milliseconds from its start at 1×. */

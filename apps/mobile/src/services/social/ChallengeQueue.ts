@@ -1,9 +1,9 @@
 import PQueue from 'p-queue';
 import type { QueuedChallenge, SocialStore } from '../../store/socialStore';
 import { ApiError } from '../api/ApiError';
+import { CHALLENGES_QUERY_KEY } from '../api/queryKeys';
 import type { CoreServices } from '../createCoreServices';
 import type { Journal } from '../journal';
-import { CHALLENGES_QUERY_KEY } from './queryKeys';
 
 /** The statuses with which the API refuses a challenge for good. Any other failure is retried. */
 const REJECTION_STATUSES = [400, 404, 409, 422];
@@ -78,7 +78,7 @@ export class ChallengeQueue {
         ? { status: 'rejected', code: error.code }
         : { status: 'queued' };
     }
-    await queryCache.client.invalidateQueries({ queryKey: [CHALLENGES_QUERY_KEY] });
+    await queryCache.invalidateQueries(CHALLENGES_QUERY_KEY);
     return { status: 'sent' };
   }
 

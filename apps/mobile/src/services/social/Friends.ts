@@ -8,8 +8,8 @@ import {
 } from '@traccia/domain/social';
 import type { SocialStore } from '../../store/socialStore';
 import type { CachedCopy } from '../api/QueryCache';
+import { CHALLENGES_QUERY_KEY, FRIENDS_QUERY_KEY } from '../api/queryKeys';
 import type { CoreServices } from '../createCoreServices';
-import { CHALLENGES_QUERY_KEY, FRIENDS_QUERY_KEY } from './queryKeys';
 
 /** The friend routes of the API. Each change resolves once the visible lists show it. */
 export class Friends {
@@ -27,7 +27,7 @@ export class Friends {
     const result = await api.requestJson('POST', '/friend-requests', friendRequestResultSchema, {
       body,
     });
-    await this.invalidateQueries(FRIENDS_QUERY_KEY);
+    await this.core.queryCache.invalidateQueries(FRIENDS_QUERY_KEY);
     return result;
   }
 
@@ -45,7 +45,7 @@ export class Friends {
 
   async removeFriend(friendId: string): Promise<void> {
     await this.sendChange('DELETE', `/friends/${friendId}`);
-    await this.invalidateQueries(CHALLENGES_QUERY_KEY);
+    await this.core.queryCache.invalidateQueries(CHALLENGES_QUERY_KEY);
   }
 
   private async fetchList(userId: string): Promise<CachedCopy<FriendList>> {
@@ -63,10 +63,6 @@ export class Friends {
   private sendChange(method: 'POST' | 'DELETE', path: string): Promise<void> {
     return this.core.api
       .send(method, path)
-      .finally(() => this.invalidateQueries(FRIENDS_QUERY_KEY));
-  }
-
-  private invalidateQueries(key: string): Promise<void> {
-    return this.core.queryCache.client.invalidateQueries({ queryKey: [key] });
+      .finally(() => this.core.queryCache.invalidateQueries(FRIENDS_QUERY_KEY));
   }
 }

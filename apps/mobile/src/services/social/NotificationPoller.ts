@@ -1,10 +1,11 @@
 import { notificationListSchema } from '@traccia/domain/social';
+import { MINUTE_MS } from '@traccia/domain/time';
 import PQueue from 'p-queue';
 import type { SocialStore } from '../../store/socialStore';
+import { CHALLENGES_QUERY_KEY, FRIENDS_QUERY_KEY } from '../api/queryKeys';
 import type { CoreServices } from '../createCoreServices';
-import { CHALLENGES_QUERY_KEY, FRIENDS_QUERY_KEY } from './queryKeys';
 
-const RECORDING_POLL_INTERVAL_MS = 2 * 60_000;
+const RECORDING_POLL_INTERVAL_MS = 2 * MINUTE_MS;
 
 /** Raises each of the server's messages once as a local notification. */
 export class NotificationPoller {
@@ -27,7 +28,7 @@ export class NotificationPoller {
 
   /** For each batch of points, since timers do not fire in the background. */
   async pollIfDue(): Promise<void> {
-    const elapsedMs = this.core.platform.clock.getTime() - this.lastPollT;
+    const elapsedMs = Math.abs(this.core.platform.clock.getTime() - this.lastPollT);
     if (elapsedMs >= RECORDING_POLL_INTERVAL_MS) await this.poll();
   }
 
@@ -52,9 +53,8 @@ export class NotificationPoller {
     );
     if (notifications.length === 0 || accountStore.getState().user?.id !== userId) return;
 
-    for (const key of [FRIENDS_QUERY_KEY, CHALLENGES_QUERY_KEY]) {
-      void queryCache.client.invalidateQueries({ queryKey: [key] });
-    }
+    void queryCache.invalidateQueries(FRIENDS_QUERY_KEY);
+    void queryCache.invalidateQueries(CHALLENGES_QUERY_KEY);
     for (const notification of notifications) {
       const { shownNotificationIds } = this.store.getState();
       if (shownNotificationIds.includes(notification.id)) continue;

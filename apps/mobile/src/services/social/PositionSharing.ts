@@ -1,8 +1,9 @@
 import { findResortAtPosition, type PositionUpdate } from '@traccia/domain/social';
+import { MINUTE_MS } from '@traccia/domain/time';
 import type { CoreServices } from '../createCoreServices';
 import type { BatchEvent } from '../recording/Recorder';
 
-const SHARING_INTERVAL_MS = 60_000;
+const SHARING_INTERVAL_MS = MINUTE_MS;
 
 /** Sends the skier's position about once a minute. The server checks consent and place again. */
 export class PositionSharing {

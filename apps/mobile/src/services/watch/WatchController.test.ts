@@ -1,8 +1,7 @@
 import { createTestApp, TEST_USER, type TestApp } from '@traccia/dev/testing/mobile/createTestApp';
 import { offsetPoint } from '@traccia/domain/geo';
+import { HOUR_MS } from '@traccia/domain/time';
 import { type WatchCommand, type WatchSnapshot, watchSnapshotSchema } from '@traccia/domain/watch';
-
-const HOUR_MS = 3_600_000;
 
 let app: TestApp;
 let snapshots: WatchSnapshot[];

@@ -27,6 +27,10 @@ const BLOCKER_NOTICES: Record<StartBlocker, WatchNotice | null> = {
   unsavedSession: null,
 };
 
+function getBlockerNotice(blocker: StartBlocker | null): WatchNotice | null {
+  return blocker && BLOCKER_NOTICES[blocker];
+}
+
 type WatchDependencies = Pick<CoreServices, 'platform' | 'i18n' | 'formattersStore'> & {
   recorder: Recorder;
   /** Resolves when the recorder has loaded its session. */
@@ -92,28 +96,12 @@ export class WatchController {
     if (Math.abs(this.getTime() - command.sentT) > COMMAND_TIMEOUT_MS) return 'expired';
     this.lastCommand = command;
 
-    const { session, status } = recorder.store.getState();
-    if (command.type === 'start') {
-      return session ? null : this.startTracking(() => recorder.start());
-    }
+    const { session } = recorder.store.getState();
+    if (command.type === 'start') return session ? null : getBlockerNotice(await recorder.start());
     if (!session || session.id !== command.sessionId) return null;
-    if (command.type === 'pause') await recorder.pause();
-    else if (command.type === 'stop') await recorder.stop();
-    else if (status === 'interrupted') return this.startTracking(() => recorder.resume());
-    else await recorder.resume();
+    if (command.type === 'resume') return getBlockerNotice(await recorder.resume());
+    await (command.type === 'pause' ? recorder.pause() : recorder.stop());
     return null;
-  }
-
-  private async startTracking(
-    operation: () => Promise<StartBlocker | null>,
-  ): Promise<WatchNotice | null> {
-    const { lifecycle, location } = this.dependencies.platform;
-    // With "while using", iOS accepts a start from the background and then delivers no points.
-    if (!lifecycle.isForeground() && (await location.getAccess()).permission === 'whileUsing') {
-      return 'openApp';
-    }
-    const blocker = await operation();
-    return blocker && BLOCKER_NOTICES[blocker];
   }
 
   private sendSnapshot(): void {

@@ -1,3 +1,4 @@
+import { sumBy } from '@traccia/domain/collections';
 import { calculateBounds, calculateDistanceM, type GeoBounds } from '@traccia/domain/geo';
 import type { Lift, Slope, TrailMap } from '@traccia/domain/trailMaps';
 
@@ -15,7 +16,7 @@ function calculateFeatureBounds(features: (Lift | Slope)[]): GeoBounds | null {
 }
 
 function calculateTotalLengthM(slopes: Slope[]): number {
-  return slopes.reduce((sum, { lengthM }) => sum + lengthM, 0);
+  return sumBy(slopes, ({ lengthM }) => lengthM);
 }
 
 /** Returns `null` for a map without lifts and slopes. */

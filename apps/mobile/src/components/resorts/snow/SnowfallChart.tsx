@@ -1,3 +1,4 @@
+import { sumBy } from '@traccia/domain/collections';
 import type { SnowReport } from '@traccia/domain/conditions';
 import type { LocalDate } from '@traccia/domain/time';
 import type { ReactElement } from 'react';
@@ -24,7 +25,7 @@ export function SnowfallChart({ forecast, today }: SnowfallChartProps): ReactEle
   const styles = useStyles();
   const { formatSnow, formatDate } = useFormatters();
   const days = forecast.filter(({ date }) => date >= today).slice(0, MAX_DAY_COUNT);
-  const totalCm = days.reduce((sum, { snowCm }) => sum + snowCm, 0);
+  const totalCm = sumBy(days, ({ snowCm }) => snowCm);
   const scaleCm = Math.max(MIN_SCALE_CM, ...days.map(({ snowCm }) => snowCm));
   const total = formatSnow(totalCm);
 

@@ -1,4 +1,5 @@
 import type { HourlyWeather } from '@traccia/domain/conditions';
+import { HOUR_MS } from '@traccia/domain/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -7,7 +8,6 @@ import { spacing } from '../../../theme';
 import { Card, Figure, Text } from '../../ui';
 import { WeatherIcon } from './WeatherIcon';
 
-const HOUR_MS = 3_600_000;
 const MAX_HOUR_COUNT = 24;
 
 interface HourlyForecastProps {
