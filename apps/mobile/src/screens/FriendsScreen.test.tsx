@@ -239,7 +239,7 @@ describe('the notification permission', () => {
     app.platform.notifications.isAllowed = false;
     await renderApp(app, 'friends?section=challenges');
 
-    await pressButton('Settings');
+    await pressButton('Turn on');
 
     expect(app.platform.links.settingsOpenCount).toBe(1);
   });

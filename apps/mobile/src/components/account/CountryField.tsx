@@ -19,7 +19,11 @@ function CountryList({ selectedCode, onSelect }: CountryListProps): ReactElement
   const [query, setQuery] = useState('');
   const countries = useMemo(() => listCountries(language), [language]);
   const searchText = splitSearchWords(query).join('');
-  const matches = countries.filter(({ name }) =>
+  const selectedFirst = [
+    ...countries.filter(({ code }) => code === selectedCode),
+    ...countries.filter(({ code }) => code !== selectedCode),
+  ];
+  const matches = selectedFirst.filter(({ name }) =>
     splitSearchWords(name).join('').includes(searchText),
   );
 

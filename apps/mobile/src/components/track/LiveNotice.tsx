@@ -19,7 +19,14 @@ function GpsLostNotice({ ageS }: { ageS: number }): ReactElement {
       label: t('common.openSettings'),
       onPress: () => void links.openSystemSettings(),
     };
-    return <Notice tone="error" message={t('track.gps.blockedNotice')} action={action} />;
+    return (
+      <Notice
+        tone="error"
+        message={t('track.gps.blockedNotice')}
+        action={action}
+        actionSize="large"
+      />
+    );
   }
   return (
     <Notice
@@ -60,7 +67,9 @@ export function LiveNotice(): ReactElement {
 
   if (hasStorageError) {
     const action = { label: t('common.retry'), onPress: () => void recorder.refresh() };
-    return <Notice tone="error" message={t('track.storageNotice')} action={action} />;
+    return (
+      <Notice tone="error" message={t('track.storageNotice')} action={action} actionSize="large" />
+    );
   }
   if (status === 'interrupted') {
     return (

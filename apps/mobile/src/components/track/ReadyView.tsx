@@ -11,11 +11,11 @@ import { MapAttribution } from '../map/MapAttribution';
 import { PositionMarker } from '../map/PositionMarker';
 import { TrailMapLayer } from '../map/TrailMapLayer';
 import { MapToolbar, useMapPadding } from '../session/MapPanel';
-import { Badge, Button, IconButton, Row, Text } from '../ui';
+import { Badge, Button, Row, Text } from '../ui';
 import { LastDayCard } from './LastDayCard';
 import { MapPlaceholder } from './MapPlaceholder';
 import { TrackLayout } from './TrackLayout';
-import { GpsPill, SosPill } from './TrackPills';
+import { GpsPill, SettingsPill, SosPill } from './TrackPills';
 
 const AT_RESORT_DISTANCE_M = 1000;
 const MAP_RADIUS_M = 1500;
@@ -79,12 +79,7 @@ export function ReadyView({ isStarting, onStart, onSos }: ReadyViewProps): React
             trailing={
               <>
                 <SosPill onPress={onSos} />
-                <IconButton
-                  icon="settings-outline"
-                  variant="floating"
-                  label={t('settings.title')}
-                  onPress={() => navigation.navigate('Settings')}
-                />
+                <SettingsPill onPress={() => navigation.navigate('Settings')} />
               </>
             }
           />

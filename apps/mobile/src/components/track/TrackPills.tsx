@@ -3,8 +3,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLiveTime } from '../../hooks/track/useLiveTime';
-import { LARGE_TOUCH_TARGET_SIZE, TOUCH_TARGET_SIZE } from '../../theme';
-import { FloatingPill, Touchable } from '../ui';
+import { useTheme } from '../../hooks/useTheme';
+import {
+  FLOATING_SHADOW,
+  LARGE_TOUCH_TARGET_SIZE,
+  radii,
+  spacing,
+  TOUCH_TARGET_SIZE,
+} from '../../theme';
+import { FloatingPill, Icon, Touchable } from '../ui';
 import { getGpsQuality } from './gpsQuality';
 
 const GPS_COLORS = {
@@ -39,8 +46,37 @@ export function SosPill({ onPress }: { onPress(): void }): ReactElement {
   );
 }
 
+/** Its touch area for gloves extends to the screen's edge, away from the SOS pill. */
+export function SettingsPill({ onPress }: { onPress(): void }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <Touchable aria-label={t('settings.title')} onPress={onPress} style={styles.settings}>
+      <View style={[styles.circle, { backgroundColor: colors.background }]}>
+        <Icon name="settings-outline" size={22} />
+      </View>
+    </Touchable>
+  );
+}
+
 const TOUCH_MARGIN = (LARGE_TOUCH_TARGET_SIZE - TOUCH_TARGET_SIZE) / 2;
 
 const styles = StyleSheet.create({
   sos: { padding: TOUCH_MARGIN, margin: -TOUCH_MARGIN },
+  settings: {
+    paddingVertical: TOUCH_MARGIN,
+    marginVertical: -TOUCH_MARGIN,
+    paddingLeft: spacing.xs,
+    marginLeft: -spacing.xs,
+    paddingRight: spacing.lg,
+    marginRight: -spacing.lg,
+  },
+  circle: {
+    width: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    boxShadow: FLOATING_SHADOW,
+  },
 });

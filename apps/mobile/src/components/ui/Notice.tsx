@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
-import { radii, spacing, TOUCH_TARGET_SIZE, type Tone } from '../../theme';
+import { LARGE_TOUCH_TARGET_SIZE, radii, spacing, TOUCH_TARGET_SIZE, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -12,6 +12,8 @@ interface NoticeProps {
   icon?: IconName;
   tone?: Tone;
   action?: { label: string; onPress(): void };
+  /** `large` is for use in gloves. */
+  actionSize?: 'medium' | 'large';
 }
 
 /** A tinted line of status, such as stale content or a failed save. */
@@ -20,6 +22,7 @@ export function Notice({
   icon = 'alert-circle-outline',
   tone = 'warning',
   action,
+  actionSize = 'medium',
 }: NoticeProps): ReactElement {
   const { foreground, background } = useTheme().tones[tone];
   useAnnouncement(tone === 'error' ? message : undefined);
@@ -33,7 +36,7 @@ export function Notice({
         {message}
       </Text>
       {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
+        <Touchable onPress={action.onPress} style={[styles.action, styles[actionSize]]}>
           <Text variant="secondaryStrong" style={{ color: foreground }}>
             {action.label}
           </Text>
@@ -52,10 +55,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   message: { flex: 1, paddingVertical: spacing.md },
-  action: {
-    minHeight: TOUCH_TARGET_SIZE,
-    minWidth: TOUCH_TARGET_SIZE,
-    justifyContent: 'center',
-    alignItems: 'center',
-  },
+  action: { justifyContent: 'center', alignItems: 'center' },
+  medium: { minHeight: TOUCH_TARGET_SIZE, minWidth: TOUCH_TARGET_SIZE },
+  large: { minHeight: LARGE_TOUCH_TARGET_SIZE, minWidth: LARGE_TOUCH_TARGET_SIZE },
 });

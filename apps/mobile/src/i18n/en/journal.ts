@@ -19,7 +19,7 @@ export const journal = {
   records: {
     verticalM: 'Most vertical',
     maxSpeedKmh: 'Top speed',
-    distanceM: 'Longest day',
+    distanceM: 'Longest distance',
     runCount: 'Most runs',
   },
   signedOut: {
@@ -81,7 +81,7 @@ export const journal = {
     options: 'Day options',
     exportGpx: 'Export as GPX',
     exportGpxHint: 'Open the track in another app',
-    sessionCount: '{{count}} sessions',
+    sessionCount: '{{count}} recordings',
     delete: 'Delete day',
     deleteTitle: 'Delete this day?',
     deleteMessage:

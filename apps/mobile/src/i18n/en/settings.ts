@@ -12,8 +12,8 @@ export const settings = {
   health: 'Health sync',
   healthHint: 'Saved days count as workouts',
   healthFailures: {
-    denied: 'Traccia may not write workouts. Allow it in your phone’s health app.',
-    unavailable: 'This phone has no health store. On Android, install Health Connect.',
+    denied: 'Traccia is not allowed to save workouts. Allow it in your phone’s health app.',
+    unavailable: 'This phone has no health app. On Android, install Health Connect.',
     saveFailed: 'The change was not saved. Check your connection.',
   },
   shareLocation: 'Share my location',

@@ -6,7 +6,7 @@ export const social = {
   signedOutTitle: 'Ski with your friends',
   signedOutMessage: 'Sign in to find each other on the mountain and see who is fastest.',
   notificationsOff: 'Notifications are off, so you will not hear about new challenges.',
-  notificationsOffAction: 'Settings',
+  notificationsOffAction: 'Turn on',
   friends: {
     emptyTitle: 'Better together',
     emptyMessage: 'Add a friend by username to meet on the slopes and trade challenges.',
@@ -37,7 +37,7 @@ export const social = {
     sent: 'Request sent to {{username}}',
     username: 'Friend’s username',
     usernameHint: 'They will get a request to accept.',
-    invalidUsername: 'A username has 3 to 20 letters, digits, dots, dashes or underscores.',
+    invalidUsername: 'A username has 3 to 20 letters, digits, dots, hyphens or underscores.',
     send: 'Send request',
     ownUsername: 'Your username',
     ownUsernameHint: 'Friends can add you with it. Your email address stays private.',
@@ -93,7 +93,7 @@ export const social = {
     resort: 'Resort',
     rulesTitle: 'What counts',
     rules:
-      'A better result, skied with Traccia after the challenge was sent and uploaded before it ends.',
+      'A better result, recorded with Traccia after the challenge was sent and uploaded before it ends.',
     startTracking: 'Go to Track',
     rematch: 'Rematch',
     missingTitle: 'This challenge is gone',

@@ -70,7 +70,7 @@ export const track = {
   battery: {
     title: 'GPS drains the battery',
     message:
-      'Tracking all day uses a lot of battery, and more in the cold. Start fully charged, keep your phone in a warm pocket and save some charge for an emergency.',
+      'Recording all day uses a lot of battery, and more in the cold. Start fully charged, keep your phone in a warm pocket and save some charge for an emergency.',
     confirm: 'Got it',
   },
   always: {
@@ -97,7 +97,7 @@ export const track = {
     },
     trackingFailed: {
       title: 'GPS did not start',
-      message: 'Your phone did not let Traccia start tracking. Keep the app open and try again.',
+      message: 'Your phone did not let Traccia start recording. Keep the app open and try again.',
     },
     storageFull: {
       title: 'No room to record',

@@ -14,7 +14,7 @@ export const trophy = {
     nextUnknown: 'The next season has no dates yet.',
     noneTitle: 'No race at the moment',
     noneMessage: 'The next Trophy season appears here as soon as it has dates.',
-    noneAction: 'Track a ski day',
+    noneAction: 'Record a day',
   },
   invitation: {
     title: 'The race with no\u00A0start\u00A0line',
@@ -29,11 +29,11 @@ export const trophy = {
   rules: {
     title: 'How to earn pins',
     day: 'Ski a day',
-    dayDetail: 'Once for each tracked day',
+    dayDetail: 'Once for each recorded day',
     vertical: 'Descend {{height}}',
     verticalDetail: 'Vertical adds up over the day',
     challenge: 'Win a challenge',
-    challengeDetail: 'Beat the mark a friend sets',
+    challengeDetail: 'Beat a friend’s result',
     ties: 'A tie goes to whoever reached the total first.',
   },
   scope: { resort: 'Resort', country: 'Country', world: 'World' },
@@ -76,7 +76,8 @@ export const trophy = {
     vertical: 'Vertical',
     challenges: 'Challenges',
     emptyTitle: 'No pins yet',
-    emptyMessage: 'Each day you track and save in the season appears here with the pins it earned.',
+    emptyMessage:
+      'Each day you record and save in the season appears here with the pins it earned.',
   },
   breakdown: {
     day: 'Day +{{pins}}',

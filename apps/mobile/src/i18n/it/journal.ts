@@ -13,16 +13,16 @@ export const journal: Translations['journal'] = {
   metrics: {
     verticalM: 'Dislivello',
     distanceM: 'Distanza',
-    maxSpeedKmh: 'Velocità max',
+    maxSpeedKmh: 'Vel. max',
     dayCount: 'Giorni',
     runCount: 'Discese',
   },
   maxSpeedShort: 'Max',
   records: {
-    verticalM: 'Più dislivello',
-    maxSpeedKmh: 'Velocità massima',
-    distanceM: 'Giornata più lunga',
-    runCount: 'Più discese',
+    verticalM: 'Dislivello',
+    maxSpeedKmh: 'Velocità',
+    distanceM: 'Distanza',
+    runCount: 'Discese',
   },
   signedOut: {
     title: 'Ogni giornata, al sicuro',
@@ -34,8 +34,8 @@ export const journal: Translations['journal'] = {
     action: 'Registra una giornata',
   },
   upload: {
-    pending: 'da caricare',
-    rejected: 'non caricata',
+    pending: 'da\u00A0caricare',
+    rejected: 'non\u00A0caricata',
     offline:
       'Sei offline. Le giornate sono al sicuro sul telefono e si caricano quando torni online.',
     failed: 'Sincronizzazione non riuscita. Le tue giornate sono al sicuro su questo telefono.',
@@ -55,7 +55,7 @@ export const journal: Translations['journal'] = {
     },
   },
   restoreFailed: {
-    title: 'Il diario non è ancora arrivato',
+    title: 'Diario non disponibile',
     message: 'Le giornate del tuo account compariranno appena Traccia sarà raggiungibile.',
   },
   trends: {
@@ -84,7 +84,7 @@ export const journal: Translations['journal'] = {
     options: 'Opzioni della giornata',
     exportGpx: 'Esporta in GPX',
     exportGpxHint: 'Apri la traccia in un’altra app',
-    sessionCount: '{{count}} sessioni',
+    sessionCount: '{{count}} registrazioni',
     delete: 'Elimina giornata',
     deleteTitle: 'Eliminare questa giornata?',
     deleteMessage:
@@ -93,7 +93,7 @@ export const journal: Translations['journal'] = {
     deleteFailed: 'Non è stato eliminato nulla. Riprova.',
     route: { downloading: 'Scarico il percorso…', failed: 'Il percorso non è ancora sul telefono' },
     downloadFailed: 'Il percorso o alcune foto non sono ancora su questo telefono.',
-    missingTitle: 'Questa giornata non c’è più',
+    missingTitle: 'Questa giornata non\u00A0c’è\u00A0più',
     missingMessage: 'È stata eliminata, forse da un altro telefono.',
     backToJournal: 'Torna al diario',
   },

@@ -116,7 +116,7 @@ export const session: Translations['session'] = {
     discardTitle: 'Eliminare la registrazione?',
     discardMessage: 'Percorso, discese e foto verranno eliminati per sempre.',
     discardFailed: 'Impossibile eliminare la registrazione. Riprova.',
-    keep: 'Tienila',
+    keep: 'Conserva',
   },
   trim: {
     title: 'Taglia',

@@ -68,7 +68,7 @@ export const track: Translations['track'] = {
       'Quella registrazione resta privata. Chi l’ha avviata può accedere su questo telefono per salvarla.',
     signedOutTitle: 'Registrazione in corso',
     signedOutMessage:
-      'L’accesso è terminato, ma la giornata è al sicuro. Accedi per vederla e salvarla.',
+      'L’accesso è scaduto, ma la giornata è al sicuro. Accedi per vederla e salvarla.',
     stop: 'Termina quella registrazione',
     stopTitle: 'Terminare la registrazione?',
     stopMessage: 'Quanto registrato resta su questo telefono finché chi l’ha avviata non accede.',

@@ -90,7 +90,7 @@ export const trophy: Translations['trophy'] = {
   },
   day: {
     title: 'Pin del Trofeo',
-    provisional: 'Confermati dopo l’invio.',
+    provisional: 'Confermati dopo il caricamento.',
     none: 'Nessun pin del Trofeo',
     partly: 'Una parte della giornata non conta. {{reason}}',
     reason: {
