@@ -71,7 +71,8 @@ export function JournalScreen(): ReactElement {
         {status === 'error' && <ErrorState error={error} onRetry={retry} />}
         {status === 'restoreFailed' && (
           <EmptyState
-            icon="cloud-offline-outline"
+            icon="cloud-offline"
+            tone="warning"
             title={t('journal.restoreFailed.title')}
             message={t('journal.restoreFailed.message')}
             action={{ label: t('common.retry'), onPress: retry }}

@@ -50,7 +50,7 @@ export function RentalAdviceScreen({
     <Screen>
       <StackHeader title={t('rentals.advice.title')} subtitle={resort.name}>
         <IconButton
-          icon="pencil"
+          icon="create-outline"
           variant="plain"
           label={t('rentals.advice.edit', { name: member.displayName })}
           onPress={() => navigation.navigate('RentalProfile', params)}

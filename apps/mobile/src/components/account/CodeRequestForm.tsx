@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAccountForm } from '../../hooks/account/useAccountForm';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useServices';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { spacing } from '../../theme';
 import { MountainIllustration, Notice, ScrollContent, SegmentedControl, Text } from '../ui';
 import { AccountField } from './AccountField';
@@ -26,6 +27,7 @@ interface CodeRequestFormProps {
 
 export function CodeRequestForm({ initialRequest, onSubmit }: CodeRequestFormProps): ReactElement {
   const { t } = useTranslation();
+  const isWindowShort = useWindowSize().isShort;
   const { language } = useFormatters();
   const { device } = useServices().platform;
   const [mode, setMode] = useState(initialRequest?.email ? 'signUp' : 'signIn');
@@ -61,7 +63,7 @@ export function CodeRequestForm({ initialRequest, onSubmit }: CodeRequestFormPro
         <Notice tone="primary" icon="apps-outline" message={t('account.relatedApps')} />
         {!isSignUp && (
           <View style={styles.benefits}>
-            <MountainIllustration width={240} />
+            {!isWindowShort && <MountainIllustration width={240} />}
             <Text color="onSurfaceVariant" align="center">
               {t('account.benefits')}
             </Text>

@@ -76,6 +76,7 @@ function BilingualLine({ describe }: { describe(t: TFunction): CounterLine }): R
   const { i18n } = useTranslation();
   const italian = describe(i18n.getFixedT('it'));
   const english = describe(i18n.getFixedT('en'));
+  const translatedDetails = english.details?.filter((detail) => !italian.details?.includes(detail));
   return (
     <View accessible style={styles.line}>
       <Text variant="subtitle" accessibilityLanguage="it">
@@ -88,7 +89,7 @@ function BilingualLine({ describe }: { describe(t: TFunction): CounterLine }): R
         </Text>
       )}
       <Text color="onSurfaceVariant" accessibilityLanguage="en">
-        {[english.title, joinParts(english.details)].filter(Boolean).join('\n')}
+        {[english.title, joinParts(translatedDetails)].filter(Boolean).join('\n')}
       </Text>
     </View>
   );

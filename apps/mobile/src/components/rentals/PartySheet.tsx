@@ -68,7 +68,7 @@ export function PartySheet({ resort, members, onClose }: PartySheetProps): React
               </View>
             </Touchable>
             <IconButton
-              icon="pencil"
+              icon="create-outline"
               label={t('rentals.advice.edit', { name: displayName })}
               onPress={() => openForm(profile.id)}
             />

@@ -45,7 +45,7 @@ export function ShopListPlaceholder({ resort, tab }: ShopListPlaceholderProps): 
         icon="storefront"
         title={t('rentalShops.list.emptyTitle')}
         message={t('rentalShops.list.emptyMessage', { resort: resort.name })}
-        secondaryAction={{
+        action={{
           label: t('rentalShops.list.searchMaps'),
           onPress: () => openUrl(createShopSearchUrl(resort, os)),
         }}

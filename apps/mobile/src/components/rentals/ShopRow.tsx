@@ -44,6 +44,8 @@ export function ShopRow({ entry, context, onPress }: ShopRowProps): ReactElement
   const priceCaption = quote.isComplete
     ? t('rentals.days', { count: context.trip.dayCount })
     : t('rentalShops.shop.partialPrice');
+  // Without badges, this line takes their space beside the price.
+  const location = <Text variant="secondary">{`${text.distance} · ${text.openingStatus}`}</Text>;
 
   return (
     <View testID="shop-row">
@@ -51,7 +53,7 @@ export function ShopRow({ entry, context, onPress }: ShopRowProps): ReactElement
         onPress={onPress}
         style={[styles.card, badges.includes('bestMatch') && styles.bestMatch]}
       >
-        <Row gap="md">
+        <Row gap="md" align="flex-start">
           <View style={styles.texts}>
             {badges.length > 0 && (
               <Row isWrapping gap="xs">
@@ -59,6 +61,7 @@ export function ShopRow({ entry, context, onPress }: ShopRowProps): ReactElement
               </Row>
             )}
             <Text variant="heading">{shop.name}</Text>
+            {badges.length === 0 && location}
           </View>
           <View style={styles.price}>
             <Figure
@@ -70,7 +73,7 @@ export function ShopRow({ entry, context, onPress }: ShopRowProps): ReactElement
             </Text>
           </View>
         </Row>
-        <Text variant="secondary">{`${text.distance} · ${text.openingStatus}`}</Text>
+        {badges.length > 0 && location}
         {text.caveats[0] && (
           <Row gap="xs" align="flex-start">
             <Icon name="alert-circle-outline" size={16} color="warning" />

@@ -83,6 +83,7 @@ export function RunPicker({
           {runs.map((run, index) => (
             <RadioRow
               key={run.startT}
+              leading={<DifficultyDot difficulty={run.difficulty} />}
               title={[t('session.timeline.run', { number: index + 1 }), run.slopeName]
                 .filter(Boolean)
                 .join(' · ')}

@@ -18,7 +18,7 @@ const LONG_TITLE_SIZE = 17;
 
 const LAYOUTS = {
   story: { padding: 28, gap: spacing.xl, titleSize: 30, figureSize: 76 },
-  square: { padding: 22, gap: spacing.xs, titleSize: 24, figureSize: 48 },
+  square: { padding: 22, gap: spacing.md, titleSize: 24, figureSize: 48 },
 };
 
 interface ShareCardProps {

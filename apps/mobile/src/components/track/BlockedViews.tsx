@@ -20,7 +20,7 @@ function BlockedLayout({ onSos, children }: { onSos(): void; children: ReactNode
     <Screen>
       <TabHeader title={t('common.tabs.Track')}>
         <Button
-          variant="dangerText"
+          variant="dangerSecondary"
           size="small"
           label={t('track.emergency.open')}
           accessibilityLabel={t('track.emergency.openLabel')}

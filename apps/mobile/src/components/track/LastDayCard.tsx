@@ -22,7 +22,7 @@ export function LastDayCard(): ReactElement {
   }
 
   const { localDate, resortName, stats } = day;
-  const title = t('track.ready.lastDay', { date: formatDate(localDate, 'weekdayShort') });
+  const title = t('track.ready.lastDay', { date: formatDate(localDate, 'short') });
   return (
     <Card
       onPress={() => navigation.navigate('DayDetail', { localDate })}

@@ -30,6 +30,7 @@ export function LiveFigures(): ReactElement | null {
           label={t('session.stats.speed')}
           value={isSpeedKnown ? speed.value : '–'}
           unit={speed.unit}
+          color={isSpeedKnown ? 'onSurface' : 'onSurfaceVariant'}
           size={largeSize}
           style={styles.speed}
           testID="live-speed"

@@ -9,7 +9,7 @@ import { FLOATING_SHADOW, radii, spacing } from '../../theme';
 import { Figure, Icon, Text, Touchable } from '../ui';
 
 const STATUS_ICONS = {
-  recording: 'radio-button-on',
+  recording: 'material:ski',
   paused: 'pause',
   interrupted: 'alert-circle',
   stopped: 'flag',
@@ -22,7 +22,7 @@ function BarFigures(): ReactElement {
     ({ live, summary }) => (live ?? summary?.analysis)?.stats.verticalM ?? 0,
   );
   return (
-    <Figure value={`${timer} · ${formatHeight(verticalM).text}`} size={20} color="onPrimary" />
+    <Figure value={`${timer} · ${formatHeight(verticalM).text}`} size={22} color="onPrimary" />
   );
 }
 
@@ -41,18 +41,14 @@ export function RecordingBar({ onPress }: { onPress(): void }): ReactElement | n
         style={styles.bar}
         testID="recording-bar"
       >
-        <Icon name={STATUS_ICONS[status]} color="onPrimary" />
-        <Text
-          variant="bodyStrong"
-          color="onPrimary"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
-          style={styles.label}
-        >
-          {label}
-        </Text>
-        <BarFigures />
-        <Icon name="chevron-forward" size={16} color="onPrimary" />
+        <Icon name={STATUS_ICONS[status]} size={24} color="onPrimary" />
+        <View style={styles.texts}>
+          <Text variant="caption" color="onPrimary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            {label}
+          </Text>
+          <BarFigures />
+        </View>
+        <Icon name="chevron-forward" size={18} color="onPrimary" />
       </Touchable>
     </View>
   );
@@ -63,12 +59,12 @@ const useStyles = createStylesHook(({ colors }) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: 52,
+    gap: spacing.md,
+    minHeight: 56,
     paddingHorizontal: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.primary,
     boxShadow: FLOATING_SHADOW,
   },
-  label: { flex: 1 },
+  texts: { flex: 1 },
 }));

@@ -11,6 +11,7 @@ import { applyOpacity, spacing, TOUCH_TARGET_SIZE } from '../../theme';
 import { Card, Stat, Text, Touchable } from '../ui';
 
 const MIN_WEEK_COUNT = 6;
+const TICK_COUNT = 4;
 const PLOT_HEIGHT = 124;
 const AXIS_WIDTH = 32;
 const LABEL_HEIGHT = 15;
@@ -39,8 +40,8 @@ export function WeeklyChart({ season, metric }: WeeklyChartProps): ReactElement 
     dayCount: 1,
   }[metric];
   const maxValue = Math.max(1, ...weeks.map(({ totals }) => totals[metric] / unitSize));
-  const scaleHeight = scaleLinear([0, maxValue], [0, PLOT_HEIGHT]);
-  const ticks = scaleHeight.ticks(3).filter(Number.isInteger);
+  const scaleHeight = scaleLinear([0, maxValue], [0, PLOT_HEIGHT]).nice(TICK_COUNT);
+  const ticks = scaleHeight.ticks(TICK_COUNT).filter(Number.isInteger);
 
   const formatTick = (tick: number): string =>
     tick >= 1000 ? `${formatNumber(tick / 1000, tick % 1000 === 0 ? 0 : 1)}k` : formatNumber(tick);

@@ -2,7 +2,13 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
-import { LARGE_TOUCH_TARGET_SIZE, radii, spacing, TOUCH_TARGET_SIZE, type ColorToken } from '../../theme';
+import {
+  LARGE_TOUCH_TARGET_SIZE,
+  radii,
+  spacing,
+  TOUCH_TARGET_SIZE,
+  type ColorToken,
+} from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -11,8 +17,8 @@ const VARIANT_COLORS = {
   primary: { background: 'primary', foreground: 'onPrimary' },
   secondary: { background: 'surfaceVariant', foreground: 'onSurface' },
   danger: { background: 'error', foreground: 'onError' },
+  dangerSecondary: { background: 'surfaceVariant', foreground: 'error' },
   text: { background: null, foreground: 'primary' },
-  dangerText: { background: null, foreground: 'error' },
 } satisfies Record<string, { background: ColorToken | null; foreground: ColorToken }>;
 
 interface ButtonProps {
@@ -37,8 +43,16 @@ const LABEL_VARIANTS = {
 } as const;
 
 export function Button({
-  label, onPress, variant = 'primary', size = 'medium', icon, isLoading = false, isDisabled = false,
-  accessibilityLabel, style, testID,
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'medium',
+  icon,
+  isLoading = false,
+  isDisabled = false,
+  accessibilityLabel,
+  style,
+  testID,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { haptics } = useServices().platform;
@@ -65,7 +79,9 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!isLoading && icon && <Icon name={icon} color={foreground} size={size === 'large' ? 24 : 20} />}
+      {!isLoading && icon && (
+        <Icon name={icon} color={foreground} size={size === 'large' ? 24 : 20} />
+      )}
       <Text variant={LABEL_VARIANTS[size]} color={foreground} align="center" style={styles.label}>
         {label}
       </Text>
@@ -86,7 +102,13 @@ const styles = StyleSheet.create({
   small: { minHeight: TOUCH_TARGET_SIZE, borderRadius: radii.control },
   medium: { minHeight: 52 },
   large: { minHeight: LARGE_TOUCH_TARGET_SIZE, borderRadius: radii.pill },
-  stacked: { minHeight: 52, minWidth: 72, flexDirection: 'column', gap: 2, paddingHorizontal: spacing.sm },
+  stacked: {
+    minHeight: 52,
+    minWidth: 72,
+    flexDirection: 'column',
+    gap: 2,
+    paddingHorizontal: spacing.sm,
+  },
   label: { flexShrink: 1 },
   disabled: { opacity: 0.4 },
 });

@@ -32,7 +32,7 @@ function SheetFrame({ isTall, children }: { isTall: boolean; children: ReactNode
         styles.sheet,
         isTall && styles.tallSheet,
         {
-          marginTop: insets.top + spacing.lg,
+          marginTop: insets.top + spacing.sm,
           paddingBottom: Math.max(insets.bottom, spacing.lg),
         },
       ]}
@@ -72,7 +72,7 @@ export function Sheet({
           <ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, Boolean(footer) && styles.contentAboveFooter]}
           >
             {children}
           </ScrollView>
@@ -100,5 +100,12 @@ const useStyles = createStylesHook(({ colors }) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
   titles: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  contentAboveFooter: { paddingBottom: spacing.lg },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.outline,
+  },
 }));

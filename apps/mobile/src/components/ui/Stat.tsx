@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
   // An inherited line height keeps iOS from clipping the digits to the unit's line.
   unit: { lineHeight: undefined },
   stat: { flexGrow: 1, maxWidth: '100%' },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, columnGap: spacing.sm },
 });

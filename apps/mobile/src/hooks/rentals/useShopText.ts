@@ -70,7 +70,9 @@ export function useShopText(entry: RankedShop, context: RankingContext): ShopTex
     total:
       quote.totalCents === null
         ? null
-        : formatPrice(quote.totalCents) + (quote.isComplete ? '' : '+'),
+        : t(`rentalShops.shop.${quote.isComplete ? 'exactPrice' : 'minimumPrice'}`, {
+            price: formatPrice(quote.totalCents),
+          }),
     caveats: [
       ...(entry.closedDay ? [t(`rentalShops.shop.closedDay.${entry.closedDay}`)] : []),
       ...CAVEAT_GAP_TYPES.flatMap(describeGaps),

@@ -22,6 +22,7 @@ export const rentalShops = {
     priceBand: 'Price range',
     bands: { band1: 'Low', band2: 'Mid', band3: 'High' },
     clear: 'Clear filters',
+    apply_zero: 'No matching shops',
     apply_one: 'Show {{count}} shop',
     apply_other: 'Show {{count}} shops',
   },
@@ -45,6 +46,8 @@ export const rentalShops = {
     },
     equipmentGroups: { skis: 'skis', snowboard: 'boards', boots: 'boots', helmet: 'helmets' },
     askForPrice: 'ask in shop',
+    exactPrice: '{{price}}',
+    minimumPrice: '{{price}}+',
     partialPrice: 'incomplete',
     hasEverything: 'Has everything we recommend',
     gap: {

@@ -88,7 +88,7 @@ export const rentals = {
       freeride: 'More surface, to float in deep snow.',
     },
     freshSnow: 'A little wider: {{snow}} of fresh snow has fallen.',
-    forecastSnow: 'A little wider: {{snow}} of new snow by {{weekday}}.',
+    forecastSnow: 'A little wider: {{snow}} of snow by {{weekday}}.',
     length: {
       height: 'Your {{height}} cm, {{adjustments}}.',
       levelOffset: '{{offset}} for your level',

@@ -25,6 +25,7 @@ export const rentalShops: Translations['rentalShops'] = {
     priceBand: 'Fascia di prezzo',
     bands: { band1: 'Bassa', band2: 'Media', band3: 'Alta' },
     clear: 'Azzera i filtri',
+    apply_zero: 'Nessun negozio trovato',
     apply_one: 'Mostra {{count}} negozio',
     apply_other: 'Mostra {{count}} negozi',
   },
@@ -48,6 +49,8 @@ export const rentalShops: Translations['rentalShops'] = {
     },
     equipmentGroups: { skis: 'sci', snowboard: 'tavole', boots: 'scarponi', helmet: 'caschi' },
     askForPrice: 'da chiedere',
+    exactPrice: '{{price}}',
+    minimumPrice: 'da {{price}}',
     partialPrice: 'parziale',
     hasEverything: 'Ha tutto ciò che consigliamo',
     gap: {

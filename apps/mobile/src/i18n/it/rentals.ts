@@ -131,8 +131,8 @@ export const rentals: Translations['rentals'] = {
   counter: {
     title: 'Al banco',
     subtitle: 'In italiano e in inglese',
-    request_one: 'Vorrei noleggiare per {{count}} giorno',
-    request_other: 'Vorrei noleggiare per {{count}} giorni',
+    request_one: 'Vorrei noleggiare per {{count}}\u00A0giorno',
+    request_other: 'Vorrei noleggiare per {{count}}\u00A0giorni',
     waist: '{{range}} mm al centro',
     flex: 'Flex {{range}}',
     estimatedSize: 'misura stimata',

@@ -18,7 +18,7 @@ export const session: Translations['session'] = {
     label: 'Mappa del percorso',
     expand: 'Apri la mappa',
     empty: 'Nessun percorso da mostrare',
-    hint: 'Tocca una discesa o scorrile una a una.',
+    hint: 'Tocca una discesa o scorrile una alla volta.',
   },
   profile: {
     label: 'Profilo altimetrico, da {{low}} a {{high}}',
@@ -70,17 +70,17 @@ export const session: Translations['session'] = {
       detail: 'Il telefono è pieno: se Traccia si chiudesse, una parte andrebbe persa.',
     },
     noRun: {
-      title: 'Nessuna discesa in questa registrazione',
+      title: 'Nessuna discesa',
       detail:
-        'Una discesa ha almeno {{vertical}} di dislivello. Puoi comunque salvarla nel diario.',
+        'Una discesa ha almeno {{vertical}} di dislivello. Puoi comunque salvare la giornata.',
     },
     noResort: {
-      title: 'Nessuna mappa piste per questo percorso',
+      title: 'Nessuna mappa delle piste',
       detail:
         'Discese e risalite sono ricavate dalla quota. Se conosciamo la località, i nomi compaiono dopo il caricamento.',
     },
     suspect: {
-      title: 'Questa velocità sembra troppo alta',
+      title: 'Velocità troppo alta',
       detail:
         'Oltre {{speed}} la giornata non dà pin e non vale per le sfide. Se è colpa di un tratto in auto, taglialo.',
     },
@@ -97,11 +97,10 @@ export const session: Translations['session'] = {
       detail: 'La registrazione si è fermata al limite. Salvala e avviane una nuova.',
     },
     damaged: {
-      title: 'Una parte della registrazione è danneggiata',
-      detail:
-        'Abbiamo recuperato tutto il resto. Il percorso potrebbe avere una breve interruzione.',
+      title: 'Registrazione danneggiata',
+      detail: 'Abbiamo recuperato il possibile. Il percorso potrebbe avere una breve interruzione.',
     },
-    trimmed: { title: 'Tagliata', detail: 'Conta solo il tratto {{start}}–{{end}}.' },
+    trimmed: { title: 'Tagliata', detail: 'Conta solo {{start}}–{{end}}.' },
   },
   summary: {
     save: 'Salva',
@@ -120,7 +119,7 @@ export const session: Translations['session'] = {
   },
   trim: {
     title: 'Taglia',
-    subtitle: 'Togli quello che non è sci',
+    subtitle: 'Tieni solo la parte sugli sci',
     start: 'Inizio',
     end: 'Fine',
     earlier: '{{edge}} un minuto prima',

@@ -3,7 +3,7 @@ import type { Translations } from '../en';
 export const settings: Translations['settings'] = {
   title: 'Impostazioni',
   signInHint: 'Registra le giornate, aggiungi amici e partecipa al Trofeo',
-  memberSince: '{{country}} · su Traccia dal {{year}}',
+  memberSince: '{{country}} · su Traccia dal\u00A0{{year}}',
   profile: 'Profilo',
   profileEmail: 'I codici di accesso arrivano a {{email}}. Nessun altro vede questo indirizzo.',
   units: 'Unità di misura',
@@ -11,8 +11,8 @@ export const settings: Translations['settings'] = {
   imperial: 'Imperiali',
   sharing: 'Condivisione',
   app: 'App',
-  health: 'Sincronizza con Salute',
-  healthHint: 'Le giornate salvate contano come allenamenti',
+  health: 'App Salute',
+  healthHint: 'Salva le giornate come allenamenti',
   healthFailures: {
     denied:
       'Traccia non può registrare allenamenti. Consentilo nell’app per la salute del telefono.',

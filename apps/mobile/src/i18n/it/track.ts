@@ -13,7 +13,7 @@ export const track: Translations['track'] = {
     intro: 'Avvia e metti via il telefono. Traccia conta ogni discesa e ogni risalita.',
     mapReady: 'Mappa piste pronta offline',
     signedOut: 'Per conservare le tue giornate serve un account gratuito.',
-    lastDay: 'Ultima giornata · {{date}}',
+    lastDay: 'Ultima uscita · {{date}}',
     mapLabel: 'Mappa dei dintorni',
   },
   gps: {
@@ -92,12 +92,12 @@ export const track: Translations['track'] = {
         'A Traccia serve la posizione esatta per registrare discese e risalite. Il percorso lo vedi solo tu.',
     },
     impreciseLocation: {
-      title: 'La posizione esatta è disattivata',
+      title: 'Serve la posizione esatta',
       message:
         'Una posizione approssimativa non distingue una discesa da un impianto. Attiva la posizione esatta per Traccia.',
     },
     servicesDisabled: {
-      title: 'La localizzazione è spenta',
+      title: 'Localizzazione disattivata',
       message:
         'Attiva la localizzazione nelle impostazioni del telefono per registrare discese e risalite.',
     },
@@ -120,7 +120,7 @@ export const track: Translations['track'] = {
     added: 'Foto aggiunta al percorso',
     failed: 'Impossibile salvare la foto. Controlla lo spazio libero e riprova.',
     limitReached: 'Questa giornata ha raggiunto il limite di {{count}} foto.',
-    deniedTitle: 'La fotocamera è disattivata',
+    deniedTitle: 'Fotocamera disattivata',
     deniedMessage:
       'Consenti la fotocamera per aggiungere foto al percorso. La registrazione continua comunque.',
     errorTitle: 'La fotocamera non è partita',

@@ -28,7 +28,7 @@ export function MapLegend({
 
   return (
     <View role="group" aria-label={t('resorts.map.legend')} style={styles.legend}>
-      <Row isWrapping style={styles.entries}>
+      <Row isWrapping gap="lg" style={styles.entries}>
         {DIFFICULTIES.filter((difficulty) =>
           slopes.some((slope) => slope.difficulty === difficulty),
         ).map((difficulty) => (
@@ -40,7 +40,7 @@ export function MapLegend({
           </Row>
         ))}
       </Row>
-      <Row isWrapping style={styles.entries}>
+      <Row isWrapping gap="lg" style={styles.entries}>
         {STATUSES.filter((status) => lifts.some((lift) => getFeatureStatus(lift) === status)).map(
           (status) => (
             <Row key={status} gap="xs">
@@ -49,7 +49,7 @@ export function MapLegend({
             </Row>
           ),
         )}
-        <Row gap="xs" style={styles.status}>
+        <Row gap="xs" justify="flex-end" style={styles.statusRow}>
           {isOutdated && <Icon name="cloud-offline-outline" size={16} color="warning" />}
           <Text
             variant="secondary"
@@ -66,6 +66,7 @@ export function MapLegend({
 
 const styles = StyleSheet.create({
   legend: { gap: spacing.sm },
-  entries: { columnGap: spacing.md, rowGap: spacing.xs },
+  entries: { rowGap: spacing.xs },
+  statusRow: { flexGrow: 1, flexShrink: 1 },
   status: { flexShrink: 1 },
 });

@@ -64,7 +64,7 @@ export function DailyForecast({ days, nowT, timeZone }: DailyForecastProps): Rea
 const useStyles = createStylesHook(({ colors }) => ({
   card: { gap: 0, paddingVertical: spacing.xs },
   day: { minHeight: 44 },
-  name: { minWidth: 46 },
+  name: { minWidth: 50 },
   snow: { minWidth: 44 },
   temperature: { minWidth: 32 },
   track: {
