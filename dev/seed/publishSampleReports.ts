@@ -5,14 +5,18 @@ import type { Database } from '@traccia/api/src/db/database';
 import { updateFeatureStatuses } from '@traccia/api/src/resorts/featureRepository';
 import { getTrailMap } from '@traccia/api/src/resorts/trailMapRepository';
 import { calculateDistanceM } from '@traccia/domain/geo';
-import { addDays, getLocalDate, getLocalDateTime } from '@traccia/domain/time';
+import {
+  addDays,
+  DAY_MS,
+  getLocalDate,
+  getLocalDateTime,
+  HOUR_MS,
+  MINUTE_MS,
+} from '@traccia/domain/time';
 import { getSampleBulletin } from '../sampleData/conditions/bulletins';
 import { generateWeather } from '../sampleData/conditions/generateWeather';
 import { getScenario } from '../sampleData/conditions/scenarios';
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
 const MORNING_REPORT_HOUR = 7;
 const BULLETIN_HOUR = 17;
 const CAPTURE_AGES_MS = [4, 9, 16].map((minutes) => minutes * MINUTE_MS);

@@ -5,6 +5,7 @@ import { findTrack, type SessionRow } from '@traccia/api/src/sessions/repository
 import { saveSession } from '@traccia/api/src/sessions/service';
 import type { SyncedSession } from '@traccia/domain/sessions';
 import { listResults, type ChallengeSubject } from '@traccia/domain/social';
+import { DAY_MS } from '@traccia/domain/time';
 import { decodeTrack } from '@traccia/domain/tracking';
 import { FakePushSender } from '../api/FakePushSender';
 import { createSessionUpload } from '../sampleData/createSessionUpload';
@@ -12,7 +13,6 @@ import type { SeedContext } from './SeedContext';
 import { findUserId } from './seedFriends';
 import { DEMO_USERNAME } from './testLogins';
 
-const DAY_MS = 24 * 60 * 60_000;
 const MAX_SPEED: ChallengeSubject = { metric: 'maxSpeed', slopeId: null };
 
 /** The production services with the clock at `time`, sending no notifications. */

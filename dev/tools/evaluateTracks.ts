@@ -1,5 +1,6 @@
 import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
+import { sumBy } from '@traccia/domain/collections';
 import { analyzeSession, createTrailIndex } from '@traccia/domain/tracking';
 import { formatTable } from './formatTable';
 import {
@@ -68,8 +69,8 @@ function main(directory: string | undefined): void {
   if (scores.length === 0) throw new Error(`${directory} has no track with a NAME.reference.json`);
 
   const matches = days.map(countMatchedLifts);
-  const matchedCount = matches.reduce((sum, match) => sum + match.matchedCount, 0);
-  const totalCount = matches.reduce((sum, match) => sum + match.totalCount, 0);
+  const matchedCount = sumBy(matches, (match) => match.matchedCount);
+  const totalCount = sumBy(matches, (match) => match.totalCount);
   console.log(
     formatTable([['Traccia / reference', ...STATS, 'distanceM'], ...days.map(formatDay)]),
   );

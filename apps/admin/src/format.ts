@@ -1,6 +1,5 @@
+import { MINUTE_MS } from '@traccia/domain/time';
 import { format, formatDistanceStrict } from 'date-fns';
-
-const MINUTE_MS = 60_000;
 
 export function formatAge(at: string, t: number): string {
   if (t - Date.parse(at) < MINUTE_MS) return 'just now';

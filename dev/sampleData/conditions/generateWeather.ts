@@ -1,8 +1,7 @@
 import type { DailyWeather, Weather, WeatherCondition } from '@traccia/domain/conditions';
-import { addDays, getLocalDate, getLocalDateTime } from '@traccia/domain/time';
+import { addDays, getLocalDate, getLocalDateTime, HOUR_MS } from '@traccia/domain/time';
 import type { Scenario } from './scenarios';
 
-const HOUR_MS = 3_600_000;
 const FORECAST_HOUR_COUNT = 24;
 const REFERENCE_ALT_M = 2000;
 const LAPSE_RATE_C_PER_M = 0.0055;

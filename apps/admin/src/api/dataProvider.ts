@@ -14,10 +14,10 @@ function matchesSearch(record: RaRecord, search: string): boolean {
   return splitSearchWords(search).every((word) => text.includes(word));
 }
 
-/** Empty values come last. */
-function compareValues(a: unknown, b: unknown): number {
+/** Empty values come last in both directions. */
+function compareValues(a: unknown, b: unknown, direction: 1 | -1): number {
   if (a === null || b === null) return Number(a === null) - Number(b === null);
-  return collator.compare(String(a), String(b));
+  return direction * collator.compare(String(a), String(b));
 }
 
 /** The API filters by resort or season. Searching, sorting and paging happen here. */
@@ -32,7 +32,7 @@ async function getList<RecordType extends RaRecord>(
   );
   if (sort) {
     const direction = sort.order === 'ASC' ? 1 : -1;
-    records.sort((a, b) => direction * compareValues(a[sort.field], b[sort.field]));
+    records.sort((a, b) => compareValues(a[sort.field], b[sort.field], direction));
   }
   const { page, perPage } = pagination ?? { page: 1, perPage: records.length };
   return { data: records.slice((page - 1) * perPage, page * perPage), total: records.length };

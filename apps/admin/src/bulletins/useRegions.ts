@@ -1,3 +1,4 @@
+import { groupByEach } from '@traccia/domain/collections';
 import type { ResortInput } from '@traccia/domain/operators';
 import { useGetList } from 'react-admin';
 
@@ -9,9 +10,6 @@ const ALL_RESORTS = {
 /** The names of the resorts in each avalanche region that has any. */
 export function useRegions(): Map<string, string[]> {
   const { data: resorts = [] } = useGetList<ResortInput>('resorts', ALL_RESORTS);
-  const regions = new Map<string, string[]>();
-  for (const { name, avalancheRegionIds } of resorts) {
-    for (const id of avalancheRegionIds) regions.set(id, [...(regions.get(id) ?? []), name]);
-  }
-  return regions;
+  const regions = groupByEach(resorts, ({ avalancheRegionIds }) => avalancheRegionIds);
+  return new Map([...regions].map(([id, members]) => [id, members.map(({ name }) => name)]));
 }

@@ -1,3 +1,4 @@
+import { sumBy } from '@traccia/domain/collections';
 import type { OperatorSnowReport } from '@traccia/domain/operators';
 import type { ReactElement } from 'react';
 import { DataTable } from 'react-admin';
@@ -9,7 +10,7 @@ import { TitleCell } from '../components/TitleCell';
 const Column = DataTable.Col<OperatorSnowReport>;
 
 function formatForecast({ forecast }: OperatorSnowReport): string {
-  const totalCm = forecast.reduce((sum, { snowCm }) => sum + snowCm, 0);
+  const totalCm = sumBy(forecast, ({ snowCm }) => snowCm);
   return forecast.length === 0 ? '–' : `${Math.round(totalCm)} cm`;
 }
 

@@ -1,4 +1,4 @@
-import type { TrophySeason } from '@traccia/domain/trophy';
+import { getSeasonStatus, type TrophySeason } from '@traccia/domain/trophy';
 import type { ReactElement } from 'react';
 import { DataTable } from 'react-admin';
 import { useServerTime } from '../api/useServerTime';
@@ -9,14 +9,15 @@ import { formatDateTime } from '../format';
 
 const Column = DataTable.Col<TrophySeason>;
 
-function SeasonStatus({ season }: { season: TrophySeason }): ReactElement {
-  const t = useServerTime();
-  if (t < Date.parse(season.startsAt)) return <Badge tone="primary" label="Upcoming" />;
-  if (t < Date.parse(season.endsAt)) return <Badge tone="success" label="Running" />;
-  return <Badge tone="neutral" label="Finished" />;
-}
+const STATUS_BADGES = {
+  upcoming: <Badge tone="primary" label="Upcoming" />,
+  open: <Badge tone="success" label="Running" />,
+  finished: <Badge tone="neutral" label="Finished" />,
+};
 
 export function SeasonList(): ReactElement {
+  const t = useServerTime();
+
   return (
     <ListPage
       title="Seasons"
@@ -33,7 +34,7 @@ export function SeasonList(): ReactElement {
           render={({ startsAt }) => formatDateTime(startsAt)}
         />
         <Column source="endsAt" label="Ends" render={({ endsAt }) => formatDateTime(endsAt)} />
-        <Column label="Status" render={(season) => <SeasonStatus season={season} />} />
+        <Column label="Status" render={(season) => STATUS_BADGES[getSeasonStatus(season, t)]} />
       </DataTable>
     </ListPage>
   );

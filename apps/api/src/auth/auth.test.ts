@@ -1,11 +1,11 @@
 import { extractAuthCode, startMailCatcher } from '@traccia/dev/api/mailCatcher';
 import { createTestClient, createTestUser, setUpTestApi } from '@traccia/dev/testing/api';
+import { MINUTE_MS } from '@traccia/domain/time';
 import { buildApp } from '../app';
 import { createSmtpMailer } from '../mail/createSmtpMailer';
 
 const api = setUpTestApi();
 
-const MINUTE_MS = 60_000;
 const OWN_ADDRESS = '192.0.2.1';
 const STRANGER_ADDRESS = '192.0.2.99';
 const SIGN_UP = { username: 'Giulia', email: 'giulia@example.com', countryCode: 'IT' };

@@ -1,9 +1,10 @@
+import { HOUR_MS } from '@traccia/domain/time';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
 import { ApiError } from '../http/ApiError';
 import { hashSecret } from './secrets';
 
-const WINDOW_MS = 60 * 60 * 1000;
+const WINDOW_MS = HOUR_MS;
 
 export interface RateLimit {
   key: string;

@@ -1,3 +1,4 @@
+import { groupBy } from '@traccia/domain/collections';
 import { getChallengeState, isBetterValue, type Challenge } from '@traccia/domain/social';
 import { sql } from 'kysely';
 import type { Database } from '../db/database';
@@ -78,14 +79,9 @@ async function loadChallenges(
 ): Promise<Challenge[]> {
   const now = new Date(clock.getTime());
   const rows = await listViewerRows(db, viewerId, now, challengeId);
-  const attempts = await listAttempts(
-    db,
-    rows.map(({ id }) => id),
-  );
-  return rows.map((row) => {
-    const rowAttempts = attempts.filter((attempt) => attempt.challengeId === row.id);
-    return mapChallenge(row, rowAttempts, viewerId, now);
-  });
+  const challengeIds = rows.map(({ id }) => id);
+  const attempts = groupBy(await listAttempts(db, challengeIds), ({ challengeId }) => challengeId);
+  return rows.map((row) => mapChallenge(row, attempts.get(row.id) ?? [], viewerId, now));
 }
 
 export async function listChallenges(

@@ -9,8 +9,7 @@ import {
   sendChallenge,
 } from '@traccia/dev/testing/api/social';
 import type { SyncedSession } from '@traccia/domain/sessions';
-
-const DAY_MS = 24 * 60 * 60_000;
+import { DAY_MS } from '@traccia/domain/time';
 
 const api = setUpTestApi();
 let anna: TestUser;

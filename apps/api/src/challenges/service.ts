@@ -5,6 +5,7 @@ import {
   type Challenge,
   type ChallengeRequest,
 } from '@traccia/domain/social';
+import { DAY_MS } from '@traccia/domain/time';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Database } from '../db/database';
 import type { AppDependencies } from '../dependencies';
@@ -13,6 +14,7 @@ import { ApiError } from '../http/ApiError';
 import type { NotificationEvent } from '../notifications/events';
 import { sendNotifications } from '../notifications/service';
 import { findSession } from '../sessions/repository';
+import { createSessionNotFoundError } from '../sessions/service';
 import { getChallenge } from './challengeViews';
 import {
   countPairChallenges,
@@ -24,8 +26,6 @@ import {
   type ChallengeRow,
 } from './repository';
 
-const DAY_MS = 24 * 60 * 60_000;
-
 type ChallengeTarget = Pick<ChallengeRow, 'targetValue' | 'slopeName' | 'resortId'>;
 
 /** Reads the target from the server's own analysis of the sender's session. */
@@ -36,9 +36,7 @@ async function getTarget(
 ): Promise<ChallengeTarget> {
   const { sessionId, metric, slopeId } = request;
   const session = await findSession(db, sessionId);
-  if (session?.userId !== senderId) {
-    throw new ApiError(404, 'session_not_found', `The user has no session ${sessionId}`);
-  }
+  if (session?.userId !== senderId) throw createSessionNotFoundError(sessionId);
   if (session.ineligibleReason) {
     const message = `Session ${sessionId} is ineligible: ${session.ineligibleReason}`;
     throw new ApiError(422, 'session_ineligible', message);

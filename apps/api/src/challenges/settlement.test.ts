@@ -15,8 +15,9 @@ import {
 import { createTestSeason } from '@traccia/dev/testing/api/trophy';
 import type { SyncedSession } from '@traccia/domain/sessions';
 import type { Challenge } from '@traccia/domain/social';
+import { DAY_MS } from '@traccia/domain/time';
 
-const EXPIRY_TIME = TEST_START_TIME + 7 * 24 * 60 * 60_000;
+const EXPIRY_TIME = TEST_START_TIME + 7 * DAY_MS;
 const FIRST_DAY = '2027-01-16T08:00:00Z';
 const SECOND_DAY = '2027-01-17T08:00:00Z';
 

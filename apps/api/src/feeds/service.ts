@@ -8,6 +8,7 @@ import {
   type FeedResult,
   type StatusReport,
 } from '@traccia/domain/feeds';
+import { MINUTE_MS } from '@traccia/domain/time';
 import { savePublishedBulletin } from '../conditions/bulletinRepository';
 import { findCamera, saveCapture } from '../conditions/cameraRepository';
 import { saveSnowReport, saveWeather } from '../conditions/reportRepository';
@@ -16,7 +17,7 @@ import { ApiError } from '../http/ApiError';
 import { findFeatureIds, updateFeatureStatuses } from '../resorts/featureRepository';
 import { assertResortExists, findResortIdsInRegions } from '../resorts/repository';
 
-const MAX_CLOCK_SKEW_MS = 5 * 60_000;
+const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 const MAX_LISTED_ID_COUNT = 20;
 
 /** A report dated in the future would outrank every correct one until that date. */

@@ -1,7 +1,7 @@
 import { createTestUser, setUpTestApi, type TestUser } from '@traccia/dev/testing/api';
 import { createFriendship, getFriendList } from '@traccia/dev/testing/api/social';
+import { DAY_MS } from '@traccia/domain/time';
 
-const DAY_MS = 24 * 60 * 60_000;
 const EMPTY_LIST = { friends: [], incomingRequests: [], outgoingRequests: [] };
 
 const api = setUpTestApi();

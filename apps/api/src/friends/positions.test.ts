@@ -2,8 +2,7 @@ import { createTestUser, setUpTestApi, type TestUser } from '@traccia/dev/testin
 import { createSampleResort } from '@traccia/dev/testing/api/resorts';
 import { createFriends, createFriendship, getFriendList } from '@traccia/dev/testing/api/social';
 import { offsetPoint, type GeoPoint } from '@traccia/domain/geo';
-
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from '@traccia/domain/time';
 
 const api = setUpTestApi();
 let anna: TestUser;

@@ -1,4 +1,5 @@
 import type { FriendRequestResult } from '@traccia/domain/social';
+import { DAY_MS } from '@traccia/domain/time';
 import type { FastifyBaseLogger } from 'fastify';
 import { findUserById, findUserByUsername } from '../accounts/repository';
 import { consumeRateLimits } from '../auth/rateLimits';
@@ -16,7 +17,7 @@ import {
   type Friendship,
 } from './repository';
 
-const RESEND_DELAY_MS = 30 * 24 * 60 * 60_000;
+const RESEND_DELAY_MS = 30 * DAY_MS;
 const MAX_REQUESTS_PER_HOUR = 30;
 /** Limits the notifications that repeated sending and canceling can cause. */
 const MAX_REQUESTS_PER_HOUR_TO_ONE_USER = 5;

@@ -1,9 +1,10 @@
+import { DAY_MS } from '@traccia/domain/time';
 import type { Database } from '../db/database';
 import type { Clock } from '../dependencies';
 import type { PushSender } from './PushSender';
 import { insertNotification } from './repository';
 
-const NOTIFICATION_LIFETIME_MS = 7 * 24 * 60 * 60_000;
+const NOTIFICATION_LIFETIME_MS = 7 * DAY_MS;
 
 /** Stores each message until the app fetches it with `GET /notifications`. */
 export function createDatabasePushSender(db: Database, clock: Clock): PushSender {

@@ -1,8 +1,9 @@
 import { createTestUser, setUpTestApi, type TestUser } from '@traccia/dev/testing/api';
 import type { PendingNotification } from '@traccia/domain/social';
+import { DAY_MS } from '@traccia/domain/time';
 import { createDatabasePushSender } from './createDatabasePushSender';
 
-const WEEK_MS = 7 * 24 * 60 * 60_000;
+const WEEK_MS = 7 * DAY_MS;
 
 const api = setUpTestApi();
 let anna: TestUser;

@@ -1,10 +1,11 @@
+import { MINUTE_MS } from '@traccia/domain/time';
 import type { FastifyBaseLogger } from 'fastify';
 import { deleteExpiredRateLimits } from '../auth/rateLimits';
 import { deleteExpiredAuthCodes } from '../auth/repository';
 import type { AppDependencies } from '../dependencies';
 import { deleteExpiredNotifications } from '../notifications/repository';
 
-const CLEAN_UP_INTERVAL_MS = 10 * 60_000;
+const CLEAN_UP_INTERVAL_MS = 10 * MINUTE_MS;
 
 /** Queries ignore expired rows, so this only frees space. Instances may run it at the same time. */
 export async function deleteExpiredRows({ db, clock }: AppDependencies): Promise<void> {

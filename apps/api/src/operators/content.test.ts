@@ -4,8 +4,8 @@ import { createTestOperator } from '@traccia/dev/testing/api/operators';
 import { createSampleResort } from '@traccia/dev/testing/api/resorts';
 import { createTestUpload } from '@traccia/dev/testing/api/sessions';
 import { RENTAL_CSV_TEMPLATE } from '@traccia/domain/rentals';
+import { HOUR_MS } from '@traccia/domain/time';
 
-const HOUR_MS = 3_600_000;
 const RESORT = {
   id: 'monte-prova',
   name: 'Monte Prova',

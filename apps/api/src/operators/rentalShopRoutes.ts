@@ -7,8 +7,8 @@ import { z } from 'zod';
 import type { AppDependencies } from '../dependencies';
 import type { ApiInstance } from '../http/server';
 import { importRentalShops } from '../rentals/importRentalShops';
-import { findShop, listRentalShops } from '../rentals/repository';
-import { createRentalShop, deleteRentalShop, updateRentalShop } from '../rentals/service';
+import { deleteShop, findShop, listRentalShops } from '../rentals/repository';
+import { createRentalShop, updateRentalShop } from '../rentals/service';
 import { registerResource } from './registerResource';
 
 const CSV_BODY_LIMIT_BYTES = 3 * 1024 * 1024;
@@ -24,7 +24,7 @@ export function registerRentalShopRoutes(app: ApiInstance, dependencies: AppDepe
     find: (id) => findShop(dependencies.db, id),
     create: async (input) => (await createRentalShop(dependencies, input)).id,
     update: ({ id }, input) => updateRentalShop(dependencies, id, input),
-    delete: ({ id }) => deleteRentalShop(dependencies, id),
+    delete: ({ id }) => deleteShop(dependencies.db, id),
   });
 
   app.addContentTypeParser(

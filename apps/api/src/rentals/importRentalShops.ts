@@ -1,3 +1,4 @@
+import { sumBy } from '@traccia/domain/collections';
 import { calculateDistanceM, type GeoPoint } from '@traccia/domain/geo';
 import {
   rentalShopInputSchema,
@@ -158,7 +159,7 @@ export async function importRentalShops(
       status: 'imported',
       createdCount: plan.changes.length - updatedCount,
       updatedCount,
-      offerCount: parsed.drafts.reduce((count, { offers }) => count + offers.length, 0),
+      offerCount: sumBy(parsed.drafts, ({ offers }) => offers.length),
     };
   });
 }

@@ -1,8 +1,10 @@
 import { setUpTestApi } from '@traccia/dev/testing/api';
+import { createTestOperator } from '@traccia/dev/testing/api/operators';
 import { createSampleResort } from '@traccia/dev/testing/api/resorts';
 import { createTestShop } from '@traccia/dev/testing/rentals';
 import { rentalShopInputSchema, type ResortRentals } from '@traccia/domain/rentals';
-import { createRentalShop, deleteRentalShop, getRentalShop, updateRentalShop } from './service';
+import { findShop } from './repository';
+import { createRentalShop, updateRentalShop } from './service';
 
 const api = setUpTestApi();
 const INPUT = rentalShopInputSchema.parse(createTestShop({ resortId: 'bormio' }));
@@ -54,7 +56,7 @@ describe('the shop service', () => {
 
     await updateRentalShop(api, id, { ...INPUT, priceBand: 3 });
 
-    expect(await getRentalShop(api, id)).toMatchObject({
+    expect(await findShop(api.db, id)).toMatchObject({
       priceBand: 3,
       updatedAt: '2027-02-01T08:00:00.000Z',
     });
@@ -69,10 +71,11 @@ describe('the shop service', () => {
   });
 
   it('no longer finds a deleted shop', async () => {
+    const operator = await createTestOperator(api);
     const { id } = await createRentalShop(api, INPUT);
 
-    await deleteRentalShop(api, id);
+    await operator.delete(`/operator/rental-shops/${id}`);
 
-    await expect(getRentalShop(api, id)).rejects.toMatchObject({ code: 'rental_shop_not_found' });
+    expect((await operator.get(`/operator/rental-shops/${id}`)).statusCode).toBe(404);
   });
 });

@@ -57,28 +57,19 @@ export async function insertShop(
   return mapShopRow(row);
 }
 
-/** Resolves `null` when no shop has `id`. */
 export async function replaceShop(
   db: Database,
   id: string,
   shop: RentalShopInput,
   updatedAt: Date,
-): Promise<RentalShop | null> {
-  const row = await db
+): Promise<void> {
+  await db
     .updateTable('rentalShops')
     .set(createShopRow(shop, updatedAt))
     .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirst();
-  return row ? mapShopRow(row) : null;
+    .execute();
 }
 
-/** Resolves the deleted shop, or `null` when no shop has `id`. */
-export async function deleteShop(db: Database, id: string): Promise<RentalShop | null> {
-  const row = await db
-    .deleteFrom('rentalShops')
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirst();
-  return row ? mapShopRow(row) : null;
+export async function deleteShop(db: Database, id: string): Promise<void> {
+  await db.deleteFrom('rentalShops').where('id', '=', id).execute();
 }

@@ -4,14 +4,9 @@ import type { AppDependencies } from '../dependencies';
 import { ApiError } from '../http/ApiError';
 import { assertResortExists } from '../resorts/repository';
 import { getTrailMap } from '../resorts/trailMapRepository';
-import { deleteShop, findShop, insertShop, listRentalShops, replaceShop } from './repository';
+import { insertShop, listRentalShops, replaceShop } from './repository';
 
 export type RentalDependencies = Pick<AppDependencies, 'db' | 'clock'>;
-
-function requireShop(shop: RentalShop | null, id: string): RentalShop {
-  if (!shop) throw new ApiError(404, 'rental_shop_not_found', `No rental shop has the id "${id}"`);
-  return shop;
-}
 
 function mapWriteError(error: unknown, { name, resortId }: RentalShopInput): unknown {
   if (!isUniqueViolation(error, 'rental_shops_name_key')) return error;
@@ -38,10 +33,6 @@ export async function getResortRentals(
   };
 }
 
-export async function getRentalShop({ db }: RentalDependencies, id: string): Promise<RentalShop> {
-  return requireShop(await findShop(db, id), id);
-}
-
 export async function createRentalShop(
   { db, clock }: RentalDependencies,
   input: RentalShopInput,
@@ -58,18 +49,11 @@ export async function updateRentalShop(
   { db, clock }: RentalDependencies,
   id: string,
   input: RentalShopInput,
-): Promise<RentalShop> {
+): Promise<void> {
   await assertResortExists(db, input.resortId);
   try {
-    return requireShop(await replaceShop(db, id, input, new Date(clock.getTime())), id);
+    await replaceShop(db, id, input, new Date(clock.getTime()));
   } catch (error) {
     throw mapWriteError(error, input);
   }
-}
-
-export async function deleteRentalShop(
-  { db }: RentalDependencies,
-  id: string,
-): Promise<RentalShop> {
-  return requireShop(await deleteShop(db, id), id);
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { groupByEach } from '@traccia/domain/collections';
 
 interface Identity {
   id: string;
@@ -14,12 +15,7 @@ export function assignStableIds<T extends Identity>(
   incoming: readonly T[],
   stored: readonly Identity[],
 ): T[] {
-  const storedByKey = new Map<string, Identity[]>();
-  for (const record of stored) {
-    for (const key of record.sourceKeys) {
-      storedByKey.set(key, [...(storedByKey.get(key) ?? []), record]);
-    }
-  }
+  const storedByKey = groupByEach(stored, ({ sourceKeys }) => sourceKeys);
 
   const candidates = incoming.flatMap((record) => {
     const matches = record.sourceKeys.flatMap((key) => storedByKey.get(key) ?? []);

@@ -1,4 +1,5 @@
 import findTimeZone from '@photostructure/tz-lookup';
+import { groupByEach } from '@traccia/domain/collections';
 import { calculateDistanceM } from '@traccia/domain/geo';
 import type { SkiArea } from '@traccia/domain/openSkiData';
 import { resortIdSchema, splitSearchWords } from '@traccia/domain/resorts';
@@ -108,11 +109,13 @@ export async function importOpenSkiData(
     await lockTrailFeatures(transaction);
     const allLifts = await identifyFeatures(transaction, 'lifts', source.lifts);
     const allSlopes = await identifyFeatures(transaction, 'slopes', source.slopes);
+    const liftsBySkiArea = groupByEach(allLifts, ({ skiAreaIds }) => skiAreaIds);
+    const slopesBySkiArea = groupByEach(allSlopes, ({ skiAreaIds }) => skiAreaIds);
 
     const importedResorts: ImportedResort[] = [];
     for (const area of await identifySkiAreas(transaction, source.skiAreas)) {
-      const lifts = allLifts.filter(({ skiAreaIds }) => skiAreaIds.includes(area.skiAreaId));
-      const slopes = allSlopes.filter(({ skiAreaIds }) => skiAreaIds.includes(area.skiAreaId));
+      const lifts = liftsBySkiArea.get(area.skiAreaId) ?? [];
+      const slopes = slopesBySkiArea.get(area.skiAreaId) ?? [];
       if (lifts.length === 0 && slopes.length === 0) continue;
 
       await saveResort(transaction, area, { lifts, slopes }, new Date(clock.getTime()));

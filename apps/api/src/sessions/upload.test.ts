@@ -4,6 +4,7 @@ import { generateSkiDay } from '@traccia/dev/sampleData/generateSkiDay';
 import { createTestUser, setUpTestApi, type TestUser } from '@traccia/dev/testing/api';
 import { createSampleResort } from '@traccia/dev/testing/api/resorts';
 import { createTestUpload, uploadTestSession } from '@traccia/dev/testing/api/sessions';
+import { MINUTE_MS } from '@traccia/domain/time';
 import {
   analyzeSession,
   createTrailIndex,
@@ -14,7 +15,6 @@ import type { TrailMap } from '@traccia/domain/trailMaps';
 
 const api = setUpTestApi();
 const sessionUrl = `/sessions/${randomUUID()}`;
-const MINUTE_MS = 60_000;
 let user: TestUser;
 let trailMap: TrailMap;
 

@@ -121,7 +121,7 @@ describe('the resort ranking', () => {
     expect((await fetchStanding(anna, seasonId)).resortName).toBe('Kronplatz');
   });
 
-  it('is empty for a user whose pins are all from unmapped places', async () => {
+  it('is empty for a user whose pins are all from sessions without a resort', async () => {
     await createRacer('bruno', 5);
     const anna = await createRacer('anna', 5, { resortId: 'courmayeur' });
 

@@ -1,11 +1,11 @@
-const HOUR_MS = 3_600_000;
+import { DAY_MS, HOUR_MS } from '../time';
 
 /** The age beyond which each kind of report is stale. */
 export const MAX_REPORT_AGE_MS = {
   weather: HOUR_MS,
   camera: 2 * HOUR_MS,
-  snow: 24 * HOUR_MS,
-  liftStatus: 24 * HOUR_MS,
+  snow: DAY_MS,
+  liftStatus: DAY_MS,
 } as const;
 export type ReportKind = keyof typeof MAX_REPORT_AGE_MS;
 

@@ -1,14 +1,12 @@
 import { z } from 'zod';
+import { hasUniqueValues } from '../collections';
 import { httpUrlSchema } from '../resorts';
 import { instantSchema } from '../time';
 
 const statusListSchema = z
   .array(z.object({ id: z.string(), open: z.boolean().nullable() }))
   .max(2000)
-  .refine(
-    (statuses) => new Set(statuses.map(({ id }) => id)).size === statuses.length,
-    'Each id must appear once',
-  )
+  .refine((statuses) => hasUniqueValues(statuses.map(({ id }) => id)), 'Each id must appear once')
   .default([]);
 
 /** A lift or slope that is not listed keeps its status. `open: null` makes it unknown. */

@@ -3,6 +3,7 @@ import {
   calculateDistanceM,
   calculateDistanceToLineM,
   calculateLineLengthM,
+  fitLinesToBox,
   getPointAlongLine,
   offsetPoint,
   simplifyLine,
@@ -47,5 +48,19 @@ describe('geo', () => {
 
   it('has no bounds without points', () => {
     expect(calculateBounds([])).toBeNull();
+  });
+});
+
+describe('fitLinesToBox', () => {
+  it('puts north at the top and centres the shorter axis', () => {
+    const [line] = fitLinesToBox([[CORNER, ORIGIN]], 100, 50);
+    expect(line).toEqual([
+      { x: 50, y: expect.closeTo(0) },
+      { x: 50, y: expect.closeTo(50) },
+    ]);
+  });
+
+  it('centres a single point', () => {
+    expect(fitLinesToBox([[ORIGIN]], 100, 50)).toEqual([[{ x: 50, y: 25 }]]);
   });
 });

@@ -6,5 +6,6 @@ export {
   offsetPoint,
   projectPoint,
 } from './distance';
+export * from './fitLinesToBox';
 export * from './lines';
 export * from './types';

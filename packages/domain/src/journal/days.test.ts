@@ -23,6 +23,10 @@ describe('mergeStats', () => {
     expect(avgSpeedKmh).toBeCloseTo(18);
   });
 
+  it('rounds the average speed to one decimal, as a session does', () => {
+    expect(mergeStats([{ ...stats, distanceM: 6_795, movingS: 1_000 }]).avgSpeedKmh).toBe(24.5);
+  });
+
   it('has an average speed of 0 without moving time', () => {
     expect(mergeStats([{ ...stats, distanceM: 0, movingS: 0 }]).avgSpeedKmh).toBe(0);
   });

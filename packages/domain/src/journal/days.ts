@@ -1,7 +1,5 @@
 import { groupBy, sumBy } from '../collections';
-import type { SessionStats, TimeRange } from '../tracking';
-
-const KMH_PER_MS = 3.6;
+import { calculateAvgSpeedKmh, type SessionStats, type TimeRange } from '../tracking';
 
 /** The part of a saved session that the journal's totals depend on. */
 export interface JournalSession extends TimeRange {
@@ -33,7 +31,7 @@ export function mergeStats(statsList: readonly SessionStats[]): SessionStats {
     durationS: sumField('durationS'),
     movingS,
     maxSpeedKmh: Math.max(0, ...statsList.map((stats) => stats.maxSpeedKmh)),
-    avgSpeedKmh: movingS === 0 ? 0 : (distanceM / movingS) * KMH_PER_MS,
+    avgSpeedKmh: calculateAvgSpeedKmh(distanceM, movingS),
     verticalM: sumField('verticalM'),
     liftCount: sumField('liftCount'),
     runCount: sumField('runCount'),

@@ -1,5 +1,5 @@
 import type { RoutePoint, Run } from '../tracking';
-import { createRouteOutline, fitLinesToBox } from '.';
+import { createRouteOutline } from '.';
 
 /** A straight line due south, one point a second. */
 const route: RoutePoint[] = Array.from({ length: 21 }, (_, index) => ({
@@ -37,19 +37,5 @@ describe('createRouteOutline', () => {
   it.each(['vehicle', 'other', 'idle'] as const)('omits a segment of type %s', (type) => {
     const segments = [{ type, startT: 0, endT: 20_000, distanceM: 2_200 }];
     expect(createRouteOutline({ route, segments })).toEqual([]);
-  });
-});
-
-describe('fitLinesToBox', () => {
-  it('puts north at the top and centres the shorter axis', () => {
-    const [line] = fitLinesToBox([[route[0]!, route[20]!]], 100, 50);
-    expect(line).toEqual([
-      { x: 50, y: expect.closeTo(0) },
-      { x: 50, y: expect.closeTo(50) },
-    ]);
-  });
-
-  it('centres a single point', () => {
-    expect(fitLinesToBox([[route[0]!]], 100, 50)).toEqual([[{ x: 50, y: 25 }]]);
   });
 });

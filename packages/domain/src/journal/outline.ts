@@ -1,6 +1,6 @@
 import simplify from 'simplify-js';
 import { z } from 'zod';
-import { geoPointSchema, type GeoPoint } from '../geo';
+import { fitLinesToBox, geoPointSchema } from '../geo';
 import { type AnalyzedSession, sliceRoute } from '../tracking';
 
 /** The largest deviation of an outline from its route, as a fraction of the route's extent. */
@@ -9,37 +9,6 @@ const RELATIVE_TOLERANCE = 1 / 250;
 /** One simplified line per run, for thumbnails and share cards. */
 export const routeOutlineSchema = z.array(z.array(geoPointSchema));
 export type RouteOutline = z.infer<typeof routeOutlineSchema>;
-
-export interface PlanePoint {
-  x: number;
-  y: number;
-}
-
-/** Projects `lines` north up and centred into a box of `width` by `height`, keeping their shape. */
-export function fitLinesToBox(
-  lines: readonly (readonly GeoPoint[])[],
-  width: number,
-  height: number,
-): PlanePoint[][] {
-  let [minLat, minLon, maxLat, maxLon] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const { lat, lon } of lines.flat()) {
-    minLat = Math.min(minLat, lat);
-    maxLat = Math.max(maxLat, lat);
-    minLon = Math.min(minLon, lon);
-    maxLon = Math.max(maxLon, lon);
-  }
-  const centerLat = (minLat + maxLat) / 2;
-  const centerLon = (minLon + maxLon) / 2;
-  const lonScale = Math.cos((centerLat * Math.PI) / 180);
-  const degreesPerUnit =
-    Math.max(((maxLon - minLon) * lonScale) / width, (maxLat - minLat) / height) || 1;
-  return lines.map((line) =>
-    line.map(({ lat, lon }) => ({
-      x: width / 2 + ((lon - centerLon) * lonScale) / degreesPerUnit,
-      y: height / 2 - (lat - centerLat) / degreesPerUnit,
-    })),
-  );
-}
 
 /** Holds runs only, so that a shared picture never reveals a drive or a walk to the hotel. */
 export function createRouteOutline({

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { sumBy } from '../collections';
 import type { GeoPoint } from '../geo';
 import type { Difficulty, Lift, LiftType, Slope } from '../trailMaps';
 import { createMappedLine, type Position } from './lines';
@@ -144,8 +145,8 @@ function getPositions(geometry: Geometry): Position[] {
 
 function getCenter(positions: Position[]): GeoPoint {
   return {
-    lat: positions.reduce((sum, [, lat]) => sum + lat, 0) / positions.length,
-    lon: positions.reduce((sum, [lon]) => sum + lon, 0) / positions.length,
+    lat: sumBy(positions, ([, lat]) => lat) / positions.length,
+    lon: sumBy(positions, ([lon]) => lon) / positions.length,
   };
 }
 

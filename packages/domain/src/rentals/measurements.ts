@@ -1,4 +1,4 @@
-export type UnitSystem = 'metric' | 'imperial';
+import type { Units } from '../accounts';
 
 export const CM_PER_INCH = 2.54;
 export const KG_PER_POUND = 0.45359237;
@@ -63,16 +63,16 @@ export function parseDecimal(text: string): number | null {
   return quantity?.unit === '' ? quantity.value : null;
 }
 
-export function parseLengthCm(text: string, units: UnitSystem): number | null {
+export function parseLengthCm(text: string, units: Units): number | null {
   return convertQuantity(text, CM_PER_UNIT, units === 'metric' ? 'cm' : 'in');
 }
 
-export function parseWeightKg(text: string, units: UnitSystem): number | null {
+export function parseWeightKg(text: string, units: Units): number | null {
   return convertQuantity(text, KG_PER_UNIT, units === 'metric' ? 'kg' : 'lb');
 }
 
 /** Accepts `178`, `1,78`, `5'10"`, `5 ft 10` and `70 in`. A written unit overrides `units`. */
-export function parseHeightCm(text: string, units: UnitSystem): number | null {
+export function parseHeightCm(text: string, units: Units): number | null {
   const feetAndInches = FEET_AND_INCHES_PATTERN.exec(normalizeInput(text));
   if (feetAndInches) {
     const inches = Number(feetAndInches[2] ?? 0);

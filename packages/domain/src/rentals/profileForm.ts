@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Units } from '../accounts';
 import { getFootLengthCm } from './footLength';
 import {
   CM_PER_INCH,
@@ -9,7 +10,6 @@ import {
   parseLengthCm,
   parseWeightKg,
   roundToStep,
-  type UnitSystem,
 } from './measurements';
 import {
   MAX_PROFILE_NAME_LENGTH,
@@ -72,7 +72,7 @@ function validateMeasurement(
   return isWithin(roundedValue, limits) ? { value: roundedValue } : { error: 'outOfRange' };
 }
 
-function readHeight(values: ProfileFormValues, units: UnitSystem): FieldResult<number> {
+function readHeight(values: ProfileFormValues, units: Units): FieldResult<number> {
   const hasInches = units === 'imperial' && values.heightInches.trim() !== '';
   const text = hasInches
     ? `${values.height.trim() || 0} ${values.heightInches}`
@@ -83,7 +83,7 @@ function readHeight(values: ProfileFormValues, units: UnitSystem): FieldResult<n
 
 function readWeight(
   values: ProfileFormValues,
-  units: UnitSystem,
+  units: Units,
   heightCm: number | undefined,
 ): FieldResult<number> {
   const limits = BODY_LIMITS[values.ageGroup].weightKg;
@@ -93,7 +93,7 @@ function readWeight(
   return isWithin(bodyMassIndex, BODY_MASS_INDEX_LIMITS) ? result : { error: 'mismatch' };
 }
 
-function parseFootSize(text: string, unit: FootSizeUnit, units: UnitSystem): FootSize | null {
+function parseFootSize(text: string, unit: FootSizeUnit, units: Units): FootSize | null {
   if (unit === 'length') {
     const lengthCm = parseLengthCm(text, units);
     return lengthCm === null ? null : { type: 'length', lengthCm };
@@ -104,7 +104,7 @@ function parseFootSize(text: string, unit: FootSizeUnit, units: UnitSystem): Foo
 
 function readFootSize(
   values: ProfileFormValues,
-  units: UnitSystem,
+  units: Units,
   heightCm: number | undefined,
 ): FieldResult<FootSize | null> {
   if (values.footSize.trim() === '') return { value: null };
@@ -121,7 +121,7 @@ function readFootSize(
 
 /** Validates the typed text, with one issue per wrong field, and converts it to metric values. */
 export function createProfileFormSchema(
-  units: UnitSystem,
+  units: Units,
 ): z.ZodType<SkierProfileInput, ProfileFormValues> {
   return profileFormValuesSchema.transform((values, context) => {
     const height = readHeight(values, units);
@@ -154,7 +154,7 @@ export function convertToFeetAndInches(heightCm: number): { feet: number; inches
   return { feet: Math.floor(totalInches / INCHES_PER_FOOT), inches: totalInches % INCHES_PER_FOOT };
 }
 
-export function createEmptyProfileFormValues(units: UnitSystem): ProfileFormValues {
+export function createEmptyProfileFormValues(units: Units): ProfileFormValues {
   return {
     name: '',
     discipline: 'ski',
@@ -173,7 +173,7 @@ export function createEmptyProfileFormValues(units: UnitSystem): ProfileFormValu
 /** The inverse of the form schema, for editing a saved profile. */
 export function convertToProfileFormValues(
   profile: SkierProfile,
-  units: UnitSystem,
+  units: Units,
   decimalSeparator: '.' | ',',
 ): ProfileFormValues {
   const { name, discipline, ageGroup, level, terrain, ownedItems, footSize } = profile;

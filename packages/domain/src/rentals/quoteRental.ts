@@ -1,3 +1,4 @@
+import { sumBy } from '../collections';
 import { calculateRentalPriceCents } from './rentalPrices';
 import type { AgeGroup, Equipment, RentalOffer, RentalShop, RentalTier } from './shopSchemas';
 
@@ -176,9 +177,7 @@ export function quoteRental(
   const hasLines = packageQuotes.some(({ lines }) => lines.length > 0);
   return {
     packageQuotes,
-    totalCents: hasLines
-      ? packageQuotes.reduce((sum, { totalCents }) => sum + totalCents, 0)
-      : null,
+    totalCents: hasLines ? sumBy(packageQuotes, ({ totalCents }) => totalCents) : null,
     isComplete: packageQuotes.every(({ gaps }) =>
       gaps.every(({ type }) => type !== 'missing' && type !== 'unpriced'),
     ),

@@ -1,3 +1,4 @@
+import { sumBy } from '../collections';
 import { isReportStale, type SnowReport } from '../conditions';
 import { addDays, getLocalDate, getLocalDateTime, type LocalDate } from '../time';
 import type { RentalTrip } from './profileSchemas';
@@ -43,7 +44,7 @@ export function calculateRentalSnowfall(
   const isRentalDate = (date: string): boolean => date >= trip.firstDate && date <= lastDate;
   const snowDays = report.forecast.filter(({ date, snowCm }) => snowCm > 0 && isRentalDate(date));
   const freshCm = isRentalDate(getLocalDate(now.t, now.timeZone)) ? report.fresh24hCm : 0;
-  const forecastCm = snowDays.reduce((sum, { snowCm }) => sum + snowCm, 0);
+  const forecastCm = sumBy(snowDays, ({ snowCm }) => snowCm);
   const snowDates = snowDays.map(({ date }) => date).sort();
   return {
     totalCm: freshCm + forecastCm,

@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { hasUniqueValues } from '../collections';
 import { geoPointSchema } from '../geo';
+import { httpUrlSchema } from '../resorts';
 import { liftTypeSchema } from '../trailMaps';
 
 export const MAX_RENTAL_DAY_COUNT = 30;
@@ -32,10 +34,6 @@ export type ShopService = z.infer<typeof shopServiceSchema>;
 
 export const priceBandSchema = z.literal([1, 2, 3]);
 export type PriceBand = z.infer<typeof priceBandSchema>;
-
-function hasUniqueValues(values: readonly (string | number)[]): boolean {
-  return new Set(values).size === values.length;
-}
 
 const rentalPriceSchema = z.object({
   dayCount: z.number().int().min(1).max(MAX_RENTAL_DAY_COUNT),
@@ -117,10 +115,7 @@ export const rentalShopInputSchema = geoPointSchema.extend({
     .string()
     .regex(/^\+?\d[\d ]{4,22}\d$/, 'must be digits and spaces, with an optional leading +')
     .nullable(),
-  website: z
-    .url({ protocol: /^https?$/, error: 'must be an http or https URL' })
-    .max(500)
-    .nullable(),
+  website: httpUrlSchema.max(500).nullable(),
 });
 export type RentalShopInput = z.infer<typeof rentalShopInputSchema>;
 

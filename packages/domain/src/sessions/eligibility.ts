@@ -1,7 +1,8 @@
+import { MINUTE_MS } from '../time';
 import type { IneligibleReason, SessionSource } from './schemas';
 
 /** How far a phone's clock may run ahead of the server's. */
-const CLOCK_SKEW_TOLERANCE_MS = 5 * 60_000;
+const CLOCK_SKEW_TOLERANCE_MS = 5 * MINUTE_MS;
 
 interface EligibilityFacts {
   source: SessionSource;

@@ -1,7 +1,8 @@
+import { DAY_MS } from '../time';
 import type { Segment } from '../tracking';
 import type { Challenge, ChallengeMetric, ChallengeState } from './challengeSchemas';
 
-export const CHALLENGE_DURATION_MS = 7 * 24 * 60 * 60_000;
+export const CHALLENGE_DURATION_MS = 7 * DAY_MS;
 export const MAX_DAILY_CHALLENGE_COUNT = 3;
 
 /** What a challenge compares. `slopeId` is `null` for `maxSpeed`. */

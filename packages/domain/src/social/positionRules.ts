@@ -1,8 +1,9 @@
 import type { GeoPoint } from '../geo';
+import { MINUTE_MS } from '../time';
 import { createTrailIndex } from '../tracking';
 import type { TrailMap } from '../trailMaps';
 
-const POSITION_MAX_AGE_MS = 30 * 60_000;
+const POSITION_MAX_AGE_MS = 30 * MINUTE_MS;
 /** Half the width of a wide slope, plus the error of an accepted point. */
 const MAX_TRAIL_DISTANCE_M = 60;
 

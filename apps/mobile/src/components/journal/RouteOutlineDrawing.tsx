@@ -1,4 +1,5 @@
-import { fitLinesToBox, type PlanePoint, type RouteOutline } from '@traccia/domain/journal';
+import { fitLinesToBox, type PlanePoint } from '@traccia/domain/geo';
+import type { RouteOutline } from '@traccia/domain/journal';
 import { curveCatmullRom, line } from 'd3-shape';
 import { type ReactElement, useMemo } from 'react';
 import Svg, { Path } from 'react-native-svg';

@@ -1,3 +1,4 @@
+import type { Units } from '@traccia/domain/accounts';
 import {
   convertToFeetAndInches,
   KG_PER_POUND,
@@ -5,7 +6,6 @@ import {
   type NumberRange,
   type PackageItem,
   type PriceBand,
-  type UnitSystem,
 } from '@traccia/domain/rentals';
 import type { TFunction } from 'i18next';
 
@@ -17,13 +17,13 @@ export function formatPriceBand(priceBand: PriceBand): string {
   return '€'.repeat(priceBand);
 }
 
-export function formatBodyHeight(heightCm: number, units: UnitSystem): string {
+export function formatBodyHeight(heightCm: number, units: Units): string {
   if (units === 'metric') return `${Math.round(heightCm)} cm`;
   const { feet, inches } = convertToFeetAndInches(heightCm);
   return `${feet}′${Math.floor(inches)}${Number.isInteger(inches) ? '' : '½'}″`;
 }
 
-export function formatBodyWeight(weightKg: number, units: UnitSystem): string {
+export function formatBodyWeight(weightKg: number, units: Units): string {
   return units === 'metric'
     ? `${Math.round(weightKg)} kg`
     : `${Math.round(weightKg / KG_PER_POUND)} lb`;

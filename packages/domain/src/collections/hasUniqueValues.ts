@@ -1,0 +1,3 @@
+export function hasUniqueValues(values: readonly (string | number)[]): boolean {
+  return new Set(values).size === values.length;
+}
