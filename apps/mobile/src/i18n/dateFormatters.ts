@@ -42,6 +42,8 @@ export interface DateFormatters {
   formatDate(date: string | number, style: DateStyle, timeZone?: string): string;
   /** "08:10" */
   formatTime(t: number, timeZone?: string): string;
+  /** "Sun 22 Dec, 08:10" */
+  formatDateTime(t: number, timeZone?: string): string;
   /** "08:10" today, "Sat 17:00" within six days, otherwise "22 Dec, 17:00". */
   formatRecentTime(t: number, timeZone?: string): string;
   /** "2 min ago" */
@@ -76,6 +78,8 @@ export function createDateFormatters({
   return {
     formatDate,
     formatTime,
+    formatDateTime: (t, timeZone) =>
+      `${formatDate(t, 'weekdayShort', timeZone)}, ${formatTime(t, timeZone)}`,
     formatRecentTime: (t, timeZone = deviceTimeZone) => {
       const date = getLocalDate(t, timeZone);
       const dayCount = Math.abs(countDaysBetween(date, getLocalDate(clock.getTime(), timeZone)));

@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { renderApp } from '@traccia/dev/testing/mobile/renderApp';
 import { RecordingApp, ZONCOLAN } from '@traccia/dev/testing/recording/RecordingApp';
+import { HOUR_MS, MINUTE_MS } from '@traccia/domain/time';
 import type { TrackPoint } from '@traccia/domain/tracking';
 
 let app: RecordingApp;
@@ -52,6 +53,18 @@ it('warns about an old position', async () => {
   setPosition({ t: app.platform.clock.getTime() - 600_000 });
   await openSheet();
   expect(await screen.findByText(/This position is old/)).toBeOnTheScreen();
+});
+
+it('shows the current position during a session whose clock was set back', async () => {
+  app = await RecordingApp.createRecording();
+  app.platform.clock.advance(-HOUR_MS);
+  await app.play(app.createRoute().wait(10).points);
+  app.platform.clock.advance(MINUTE_MS);
+  setPosition({ lat: 46.12345 });
+
+  await openSheet();
+
+  expect(await screen.findByText('46.12345° N')).toBeOnTheScreen();
 });
 
 it('dials 112 without a location permission', async () => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import {
+  useReplayMinute,
   PLAYBACK_RATES,
   useReplayFrame,
   type PlaybackRate,
@@ -26,7 +27,7 @@ export function ReplayFigures({ player, timeZone, size }: ReplayFiguresProps): R
   const { formatSpeed, formatHeight, formatTime } = useFormatters();
   const speedKmh = useReplayFrame(player, (frame) => Math.round(frame.speedKmh));
   const altM = useReplayFrame(player, (frame) => frame.altM && Math.round(frame.altM));
-  const minuteT = useReplayFrame(player, (frame) => frame.t - (frame.t % 60_000));
+  const minuteT = useReplayMinute(player);
   const altitude = altM === null ? { value: '–' } : formatHeight(altM);
   return (
     <Row>

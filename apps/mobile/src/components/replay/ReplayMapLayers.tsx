@@ -6,10 +6,9 @@ import { useReplayFrame, type ReplayPlayer } from '../../hooks/replay/useReplay'
 import { useServices } from '../../hooks/useServices';
 import { mapColors, radii } from '../../theme';
 import { LIFT_ICONS } from '../map/liftIcons';
-import { ROUTE_WIDTH, ROUTE_Z_INDEX } from '../session/RouteLines';
+import { SIMPLIFICATION_TOLERANCE_M, ROUTE_WIDTH, ROUTE_Z_INDEX } from '../session/RouteLines';
 import { Icon } from '../ui';
 
-const SIMPLIFICATION_TOLERANCE_M = 2;
 const MARKER_SIZE = 36;
 
 /** The run or ride that is playing. It is drawn once, when it starts. */

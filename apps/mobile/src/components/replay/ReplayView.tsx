@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReplay } from '../../hooks/replay/useReplay';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import type { LoadedDay } from '../../services/journal';
 import { spacing } from '../../theme';
 import { MapPanel, MapStatusBar, MapToolbar, useMapPadding } from '../session/MapPanel';
@@ -15,8 +16,6 @@ import { ReplayUnavailable } from './ReplayUnavailable';
 import { RunPicker } from './RunPicker';
 import { SpeedGraph } from './SpeedGraph';
 
-const COMPACT_WINDOW_WIDTH = 360;
-
 interface ReplayViewProps {
   day: LoadedDay;
   initialRunStartT: number | undefined;
@@ -27,7 +26,7 @@ export function ReplayView({ day, initialRunStartT, onClose }: ReplayViewProps):
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const mapPadding = useMapPadding();
-  const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
+  const isCompact = useWindowSize().isNarrow;
   const replay = useReplay(day, initialRunStartT);
   if (!replay) return <ReplayUnavailable reason="noMovement" onClose={onClose} />;
 

@@ -6,7 +6,7 @@ import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Path } from 'react-native-svg';
 import { useStore } from 'zustand';
-import { useReplayFrame, type ReplayPlayer } from '../../hooks/replay/useReplay';
+import { useReplayMinute, type ReplayPlayer } from '../../hooks/replay/useReplay';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
 import { sampleSpeeds } from '../../services/replay/replayTimeline';
@@ -102,7 +102,7 @@ export function SpeedGraph({ player, timeZone, height }: SpeedGraphProps): React
   const percent = useStore(store, ({ positionMs }) =>
     Math.round((100 * positionMs) / timeline.durationMs),
   );
-  const minuteT = useReplayFrame(player, (frame) => frame.t - (frame.t % 60_000));
+  const minuteT = useReplayMinute(player);
 
   const curve = useMemo((): Curve => {
     const speedsKmh = sampleSpeeds(timeline, SAMPLE_COUNT);

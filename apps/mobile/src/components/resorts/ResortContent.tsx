@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ResourceState } from '../../hooks/usePublicResource';
+import type { ResourceState } from '../../hooks/useResourceState';
 import { spacing } from '../../theme';
 import {
   EmptyState,

@@ -5,7 +5,7 @@ import { useServices } from '../../hooks/useServices';
 import { applyOpacity, mapColors } from '../../theme';
 import type { SessionRoute } from './sessionRoutes';
 
-const SIMPLIFICATION_TOLERANCE_M = 2;
+export const SIMPLIFICATION_TOLERANCE_M = 2;
 const FADED_OPACITY = 0.3;
 
 export const ROUTE_Z_INDEX = { lift: 10, casing: 11, run: 12, highlightCasing: 13, highlight: 14 };

@@ -32,20 +32,15 @@ import { SafetyNotice } from './SafetyNotice';
 
 function ChallengeFacts({ challenge }: { challenge: Challenge }): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatTime } = useFormatters();
+  const { formatDateTime } = useFormatters();
   const { resortName, createdAt, expiresAt, endedAt } = challenge;
-
-  function formatInstant(instant: string): string {
-    const time = Date.parse(instant);
-    return `${formatDate(time, 'weekdayShort')}, ${formatTime(time)}`;
-  }
 
   const facts = [
     { label: t('social.challenges.resort'), value: resortName },
-    { label: t('social.challenges.sentAt'), value: formatInstant(createdAt) },
+    { label: t('social.challenges.sentAt'), value: formatDateTime(Date.parse(createdAt)) },
     {
       label: t(endedAt ? 'social.challenges.endedAt' : 'social.challenges.endsAt'),
-      value: formatInstant(endedAt ?? expiresAt),
+      value: formatDateTime(Date.parse(endedAt ?? expiresAt)),
     },
   ].filter(({ value }) => value !== null);
   return (

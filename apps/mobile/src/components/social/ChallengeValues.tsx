@@ -1,14 +1,13 @@
 import type { Challenge } from '@traccia/domain/social';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useChallengeFormatters } from '../../hooks/social/useChallengeFormatters';
 import { useUser } from '../../hooks/useUser';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import type { Quantity } from '../../i18n/quantityFormatters';
 import { spacing } from '../../theme';
 import { Avatar, Figure, Row, Text } from '../ui';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 interface SideProps {
   username: string;
@@ -26,7 +25,7 @@ function Side({
   isMirrored = false,
 }: SideProps): ReactElement {
   const { t } = useTranslation();
-  const isWindowNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isWindowNarrow = useWindowSize().isNarrow;
   return (
     <View
       accessible

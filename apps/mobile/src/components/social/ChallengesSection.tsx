@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useContentStyle } from '../../hooks/useContentStyle';
-import type { ResourceState } from '../../hooks/usePublicResource';
+import type { ResourceState } from '../../hooks/useResourceState';
 import { useServices } from '../../hooks/useServices';
 import type { QueuedChallenge } from '../../store/socialStore';
 import { spacing } from '../../theme';

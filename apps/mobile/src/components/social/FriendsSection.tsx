@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { hasCurrentPosition } from '../../hooks/social/useFriendsMap';
 import { useContentStyle } from '../../hooks/useContentStyle';
-import type { ResourceState } from '../../hooks/usePublicResource';
+import type { ResourceState } from '../../hooks/useResourceState';
 import { spacing } from '../../theme';
 import {
   CardGroup,

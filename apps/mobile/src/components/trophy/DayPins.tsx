@@ -5,33 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { useDayPins, type DaySession } from '../../hooks/trophy/useDayPins';
-import { useJoinTrophy } from '../../hooks/trophy/useJoinTrophy';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFormatters } from '../../hooks/useFormatters';
-import { Button, Card, Figure, Notice, Row, Text, TintedIcon } from '../ui';
+import { Card, Figure, Row, Text, TintedIcon } from '../ui';
+import { JoinButton } from './JoinButton';
 import { PinBreakdown } from './PinBreakdown';
-
-function JoinButton(): ReactElement {
-  const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
-  const { join, isJoining, error } = useJoinTrophy();
-  return (
-    <>
-      {error && <Notice tone="error" message={getErrorMessage(error)} />}
-      <Button
-        variant="secondary"
-        size="small"
-        icon="flag"
-        label={t('trophy.invitation.join')}
-        isLoading={isJoining}
-        onPress={join}
-      />
-      <Text variant="secondary" align="center">
-        {t('trophy.invitation.terms')}
-      </Text>
-    </>
-  );
-}
 
 interface DayPinsProps {
   localDate: string;
@@ -60,7 +37,9 @@ export function DayPins({ localDate, sessions }: DayPinsProps): ReactElement | n
             <Text variant="secondary">{reason}</Text>
           </View>
         </Row>
-        {forecast.noPinsReasons.includes('not_joined') && <JoinButton />}
+        {forecast.noPinsReasons.includes('not_joined') && (
+          <JoinButton variant="secondary" size="small" />
+        )}
       </Card>
     );
   }

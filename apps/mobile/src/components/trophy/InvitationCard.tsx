@@ -3,19 +3,16 @@ import type { TrophySeason } from '@traccia/domain/trophy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useJoinTrophy } from '../../hooks/trophy/useJoinTrophy';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useUser } from '../../hooks/useUser';
 import { spacing } from '../../theme';
 import { Button, Notice, Text } from '../ui';
+import { JoinButton } from './JoinButton';
 import { SeasonCard } from './SeasonCard';
 
 function JoinAction(): ReactElement {
   const { t } = useTranslation();
   const user = useUser();
   const navigation = useNavigation();
-  const getErrorMessage = useErrorMessage();
-  const { join, isJoining, error } = useJoinTrophy();
 
   if (!user) {
     return (
@@ -31,21 +28,7 @@ function JoinAction(): ReactElement {
       <Notice tone="success" icon="checkmark-circle" message={t('trophy.invitation.joined')} />
     );
   }
-  return (
-    <>
-      {error && <Notice tone="error" message={getErrorMessage(error)} />}
-      <Button
-        label={t('trophy.invitation.join')}
-        icon="flag"
-        isLoading={isJoining}
-        onPress={join}
-        style={styles.button}
-      />
-      <Text variant="secondary" align="center">
-        {t('trophy.invitation.terms')}
-      </Text>
-    </>
-  );
+  return <JoinButton style={styles.button} />;
 }
 
 /** Presents the race to someone who has not joined, or before a season starts. */

@@ -20,15 +20,15 @@ interface SeasonCardProps {
 function useSeasonProgress(season: TrophySeason): string {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const now = useCurrentTime();
-  switch (getSeasonStatus(season, now)) {
+  const nowT = useCurrentTime();
+  switch (getSeasonStatus(season, nowT)) {
     case 'upcoming':
       return t('trophy.season.starts', {
         date: formatDate(Date.parse(season.startsAt), 'dayMonth'),
       });
     case 'open':
       return t('trophy.season.daysLeft', {
-        count: Math.ceil((Date.parse(season.endsAt) - now) / DAY_MS),
+        count: Math.ceil((Date.parse(season.endsAt) - nowT) / DAY_MS),
       });
     case 'finished':
       return t('trophy.season.finished');

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { spacing, type Tone } from '../../theme';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { MountainIllustration } from './MountainIllustration';
 import { Text } from './Text';
-
-const SHORT_WINDOW_HEIGHT = 700;
 
 interface StateAction {
   label: string;
@@ -24,14 +23,25 @@ interface EmptyStateProps {
 }
 
 /** An empty, denied or failed state. It fills and centres in a `ScrollContent` or a list. */
-export function EmptyState({ title, message, icon, tone, action, secondaryAction }: EmptyStateProps): ReactElement {
-  const isWindowShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+export function EmptyState({
+  title,
+  message,
+  icon,
+  tone,
+  action,
+  secondaryAction,
+}: EmptyStateProps): ReactElement {
+  const isWindowShort = useWindowSize().isShort;
   return (
     <View style={styles.container}>
       <MountainIllustration width={isWindowShort ? 180 : 270} icon={icon} tone={tone} />
       <View style={styles.texts}>
-        <Text variant="subtitle" role="heading" align="center">{title}</Text>
-        <Text color="onSurfaceVariant" align="center">{message}</Text>
+        <Text variant="subtitle" role="heading" align="center">
+          {title}
+        </Text>
+        <Text color="onSurfaceVariant" align="center">
+          {message}
+        </Text>
       </View>
       <View style={styles.actions}>
         {action && <Button {...action} />}
@@ -42,7 +52,13 @@ export function EmptyState({ title, message, icon, tone, action, secondaryAction
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xl, padding: spacing.md },
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xl,
+    padding: spacing.md,
+  },
   texts: { gap: spacing.sm, alignSelf: 'stretch' },
   actions: { alignSelf: 'stretch', gap: spacing.xs },
 });

@@ -21,11 +21,18 @@ interface Emergency {
   enableLocation(): Promise<void>;
 }
 
+/** The recording's last point, with its time on the phone's clock. */
+function useRecordedPosition(): TrackPoint | null {
+  const point = useRecordingState(({ live }) => live?.lastPoint ?? null);
+  const clockOffsetMs = useRecordingState(({ session }) => session?.clockOffsetMs ?? 0);
+  return point && { ...point, t: point.t - clockOffsetMs };
+}
+
 /** Needs neither a network nor an account. */
 export function useEmergency(): Emergency {
   const { links } = useServices().platform;
   const { position: watchedPosition, hasAccess, requestAccess } = useCurrentPosition(true);
-  const recordedPosition = useRecordingState(({ live }) => live?.lastPoint ?? null);
+  const recordedPosition = useRecordedPosition();
   const isRecordedNewer = (recordedPosition?.t ?? 0) > (watchedPosition?.t ?? 0);
   const position = isRecordedNewer ? recordedPosition : watchedPosition;
   const nowT = useCurrentTime(1000);

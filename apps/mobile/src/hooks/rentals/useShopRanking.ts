@@ -15,7 +15,8 @@ import { useTranslation } from 'react-i18next';
 import type { RentalResort } from '../../navigation/routes';
 import { getRentalsResource } from '../../services/resorts/resources';
 import { useCurrentPosition } from '../useCurrentPosition';
-import { usePublicResource, type ResourceState } from '../usePublicResource';
+import { usePublicResource } from '../usePublicResource';
+import type { ResourceState } from '../useResourceState';
 import type { RentalPlan } from './useRentalPlan';
 
 interface Renter {

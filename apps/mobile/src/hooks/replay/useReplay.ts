@@ -1,4 +1,5 @@
 import type { GeoBounds } from '@traccia/domain/geo';
+import { MINUTE_MS } from '@traccia/domain/time';
 import type { Run } from '@traccia/domain/tracking';
 import type { TrailMap } from '@traccia/domain/trailMaps';
 import { useEffect, useMemo, useState } from 'react';
@@ -101,4 +102,9 @@ export function useReplayFrame<Value>(
   select: (frame: ReplayFrame) => Value,
 ): Value {
   return useStore(store, ({ positionMs }) => select(getReplayFrame(timeline, positionMs)));
+}
+
+/** The recorded time of the current frame, rounded down to the minute. */
+export function useReplayMinute(player: ReplayPlayer): number {
+  return useReplayFrame(player, ({ t }) => t - (t % MINUTE_MS));
 }

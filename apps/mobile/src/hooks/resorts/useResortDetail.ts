@@ -1,7 +1,8 @@
 import type { Resort } from '@traccia/domain/resorts';
 import { resortListResource } from '../../services/resorts/resources';
 import { useFormatters } from '../useFormatters';
-import { usePublicResource, type ResourceState } from '../usePublicResource';
+import { usePublicResource } from '../usePublicResource';
+import type { ResourceState } from '../useResourceState';
 
 interface ResortDetail {
   resorts: ResourceState<Resort[]>;

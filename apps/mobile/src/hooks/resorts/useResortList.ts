@@ -1,7 +1,8 @@
 import { searchResorts, type Resort } from '@traccia/domain/resorts';
 import { useState } from 'react';
 import { resortListResource } from '../../services/resorts/resources';
-import { usePublicResource, type ResourceState } from '../usePublicResource';
+import { usePublicResource } from '../usePublicResource';
+import type { ResourceState } from '../useResourceState';
 import { useFavoritePrefetch } from './useFavoritePrefetch';
 import { useFavorites } from './useFavorites';
 

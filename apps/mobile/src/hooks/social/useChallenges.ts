@@ -4,8 +4,7 @@ import { challengeListSchema, challengeSchema, type Challenge } from '@traccia/d
 import type { z } from 'zod';
 import { CHALLENGES_QUERY_KEY } from '../../services/api/queryKeys';
 import { useCurrentTime } from '../useCurrentTime';
-import { useIsOnline } from '../useIsOnline';
-import type { ResourceState } from '../usePublicResource';
+import { useResourceState, type ResourceState } from '../useResourceState';
 import { useServices } from '../useServices';
 
 /** A cached challenge can pass its expiry. */
@@ -21,9 +20,8 @@ function useChallengeResource<Body, Value>(
   select: (body: Body, currentT: number) => Value,
 ): ResourceState<Value> {
   const { api, platform } = useServices();
-  const isOnline = useIsOnline();
   const currentT = useCurrentTime();
-  const { data, error, refetch } = useQuery({
+  const query = useQuery({
     queryKey: [CHALLENGES_QUERY_KEY, userId, path],
     queryFn: async () => ({
       body: await api.requestJson('GET', path, schema, { userId }),
@@ -31,12 +29,9 @@ function useChallengeResource<Body, Value>(
     }),
     enabled: useIsFocused(),
   });
-  return {
-    copy: data && { value: select(data.body, currentT), receivedT: data.receivedT },
-    error,
-    isOutdated: data !== undefined && (!isOnline || error !== null),
-    refresh: () => refetch(),
-  };
+  const { data } = query;
+  const copy = data && { value: select(data.body, currentT), receivedT: data.receivedT };
+  return useResourceState(copy, query);
 }
 
 export function useChallengeList(userId: string): ResourceState<Challenge[]> {

@@ -5,8 +5,7 @@ import { isPositionCurrent, type Friend, type FriendList } from '@traccia/domain
 import { useStore } from 'zustand';
 import type { CachedCopy } from '../../services/api/QueryCache';
 import { useCurrentTime } from '../useCurrentTime';
-import { useIsOnline } from '../useIsOnline';
-import type { ResourceState } from '../usePublicResource';
+import { useResourceState, type ResourceState } from '../useResourceState';
 import { useServices } from '../useServices';
 
 const REFRESH_INTERVAL_MS = 30_000;
@@ -32,26 +31,21 @@ function useStoredFriendList(userId: string): CachedCopy<FriendList> | undefined
 /** The friends and requests of `user`, refreshed while the screen is focused. */
 export function useFriendList(user: User): ResourceState<FriendList> {
   const { social } = useServices();
-  const isOnline = useIsOnline();
   const currentT = useCurrentTime();
   const storedCopy = useStoredFriendList(user.id);
-  const { data, error, refetch } = useQuery({
+  const query = useQuery({
     ...social.friends.getQueryOptions(user.id),
     enabled: useIsFocused(),
     refetchInterval: REFRESH_INTERVAL_MS,
   });
 
-  const copy = data ?? (error ? storedCopy : undefined);
-  return {
-    copy: copy && {
-      ...copy,
-      value: {
-        ...copy.value,
-        friends: copy.value.friends.map((friend) => restrictLocation(friend, user, currentT)),
-      },
+  const copy = query.data ?? (query.error ? storedCopy : undefined);
+  const restrictedCopy = copy && {
+    ...copy,
+    value: {
+      ...copy.value,
+      friends: copy.value.friends.map((friend) => restrictLocation(friend, user, currentT)),
     },
-    error,
-    isOutdated: copy !== undefined && (!isOnline || error !== null),
-    refresh: () => refetch(),
   };
+  return useResourceState(restrictedCopy, query);
 }

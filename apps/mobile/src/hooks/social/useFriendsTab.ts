@@ -4,7 +4,7 @@ import type { User } from '@traccia/domain/accounts';
 import type { Challenge, FriendList } from '@traccia/domain/social';
 import { useStore } from 'zustand';
 import type { QueuedChallenge } from '../../store/socialStore';
-import type { ResourceState } from '../usePublicResource';
+import type { ResourceState } from '../useResourceState';
 import { useServices } from '../useServices';
 import { useChallengeList } from './useChallenges';
 import { useFriendList } from './useFriendList';

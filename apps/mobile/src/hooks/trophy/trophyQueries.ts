@@ -20,7 +20,8 @@ import {
 } from '@traccia/domain/trophy';
 import type { CachedCopy } from '../../services/api/QueryCache';
 import { TROPHY_QUERY_KEY } from '../../services/api/queryKeys';
-import { usePublicResource, type ResourceState } from '../usePublicResource';
+import { usePublicResource } from '../usePublicResource';
+import type { ResourceState } from '../useResourceState';
 import { useServices } from '../useServices';
 import { useUser } from '../useUser';
 

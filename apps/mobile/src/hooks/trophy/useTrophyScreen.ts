@@ -12,7 +12,7 @@ import { useCallback } from 'react';
 import { TROPHY_QUERY_KEY } from '../../services/api/queryKeys';
 import { useCurrentTime } from '../useCurrentTime';
 import { useIsOnline } from '../useIsOnline';
-import type { ResourceState } from '../usePublicResource';
+import type { ResourceState } from '../useResourceState';
 import { useUser } from '../useUser';
 import { useStanding, useTrophyCalendar } from './trophyQueries';
 

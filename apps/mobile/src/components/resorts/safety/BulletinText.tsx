@@ -20,17 +20,12 @@ export function BulletinText({
   timeZone: string;
 }): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatTime } = useFormatters();
+  const { formatDateTime } = useFormatters();
   const openUrl = useOpenUrl();
   const [isExpanded, setIsExpanded] = useState(false);
   const { headline, text, sourceName, sourceUrl } = bulletin;
   const isCollapsible = text.length > COLLAPSIBLE_TEXT_LENGTH;
   const source = t('resorts.safety.source', { name: sourceName });
-
-  function formatDateTime(isoTime: string): string {
-    const instantT = Date.parse(isoTime);
-    return `${formatDate(instantT, 'weekdayShort', timeZone)}, ${formatTime(instantT, timeZone)}`;
-  }
 
   return (
     <>
@@ -52,8 +47,8 @@ export function BulletinText({
       <View>
         <Text variant="secondary">
           {t('resorts.safety.validity', {
-            issued: formatDateTime(bulletin.issuedAt),
-            until: formatDateTime(bulletin.validUntil),
+            issued: formatDateTime(Date.parse(bulletin.issuedAt), timeZone),
+            until: formatDateTime(Date.parse(bulletin.validUntil), timeZone),
           })}
         </Text>
         {sourceUrl === null ? (
