@@ -37,7 +37,7 @@ test('acceptance check 9: 65 km/h wins a challenge of 62 km/h', async ({ createP
 
   await returnToApp(bruno);
   await bruno.openLink(await waitForNotification(bruno, 'anna_a challenged you'));
-  await bruno.pressButton('Go to Track');
+  await bruno.pressButton('Record a day');
   await startRecording(bruno);
   await bruno.playSampleDay({ runCount: 1, maxSpeedKmh: 65 });
   await stopRecording(bruno);

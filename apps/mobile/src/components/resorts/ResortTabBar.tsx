@@ -2,6 +2,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { createStylesHook } from '../../hooks/useTheme';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { RESORT_TABS, type ResortTab } from '../../navigation/routes';
 import { spacing, TOUCH_TARGET_SIZE } from '../../theme';
 import { Text, Touchable } from '../ui';
@@ -14,6 +15,7 @@ interface ResortTabBarProps {
 export function ResortTabBar({ selectedTab, onSelect }: ResortTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isNarrow } = useWindowSize();
   const scrollViewRef = useRef<ScrollView>(null);
   const [contentWidth, setContentWidth] = useState(0);
   const overflowWidth = Math.max(0, contentWidth - useWindowDimensions().width);
@@ -42,7 +44,7 @@ export function ResortTabBar({ selectedTab, onSelect }: ResortTabBarProps): Reac
           style={[styles.tab, tab === selectedTab && styles.selectedTab]}
         >
           <Text
-            variant="secondaryStrong"
+            variant={isNarrow ? 'caption' : 'secondaryStrong'}
             color={tab === selectedTab ? 'primary' : 'onSurfaceVariant'}
           >
             {t(`resorts.tabs.${tab}`)}
@@ -62,7 +64,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     minWidth: TOUCH_TARGET_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 7,
+    paddingHorizontal: spacing.xs,
     borderBottomWidth: 2,
     borderBottomColor: 'transparent',
   },

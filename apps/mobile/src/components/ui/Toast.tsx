@@ -1,10 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useServices } from '../../hooks/useServices';
-import { createStylesHook } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/useTheme';
 import { FLOATING_SHADOW, radii, spacing } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -13,7 +13,7 @@ const TOAST_DURATION_MS = 4000;
 
 /** Shows the message that `toastStore` holds. */
 export function Toast(): ReactElement | null {
-  const styles = useStyles();
+  const { tones } = useTheme();
   const insets = useSafeAreaInsets();
   const { toast, hideToast } = useStore(useServices().toastStore);
 
@@ -25,15 +25,27 @@ export function Toast(): ReactElement | null {
   }, [toast, hideToast]);
 
   if (!toast) return null;
+  const { background, border } = tones[toast.tone];
   return (
-    <Animated.View entering={FadeInUp.duration(200)} style={[styles.toast, { top: insets.top + spacing.sm }]}>
-      <Icon name={toast.tone === 'error' ? 'alert-circle' : 'checkmark-circle'} color={toast.tone} />
-      <Text variant="secondaryStrong" style={styles.message}>{toast.message}</Text>
+    <Animated.View
+      entering={FadeInUp.duration(200)}
+      style={[
+        styles.toast,
+        { top: insets.top + spacing.xs, backgroundColor: background, borderColor: border },
+      ]}
+    >
+      <Icon
+        name={toast.tone === 'error' ? 'alert-circle' : 'checkmark-circle'}
+        color={toast.tone}
+      />
+      <Text variant="secondaryStrong" style={styles.message}>
+        {toast.message}
+      </Text>
     </Animated.View>
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
     left: spacing.lg,
@@ -44,10 +56,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     padding: spacing.md + 2,
     borderRadius: radii.card,
     borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,
     pointerEvents: 'none',
   },
   message: { flex: 1 },
-}));
+});

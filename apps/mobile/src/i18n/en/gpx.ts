@@ -11,8 +11,8 @@ export const gpx = {
   added_other: '{{count}} days added',
   nothingAdded: 'No day was added',
   noPins: 'Imported days earn no pins and count for no challenge.',
-  imported_one: '{{date}} · {{count}} run · {{vertical}}',
-  imported_other: '{{date}} · {{count}} runs · {{vertical}}',
+  imported_one: '{{date}}\n{{count}} run · {{vertical}}',
+  imported_other: '{{date}}\n{{count}} runs · {{vertical}}',
   duplicate: 'Already in your journal, on {{date}}',
   failures: {
     unknown_format: 'This is not a GPX file. Export the day again and choose GPX.',

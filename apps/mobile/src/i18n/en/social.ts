@@ -94,7 +94,7 @@ export const social = {
     rulesTitle: 'What counts',
     rules:
       'A better result, recorded with Traccia after the challenge was sent and uploaded before it ends.',
-    startTracking: 'Go to Track',
+    startTracking: 'Record a day',
     rematch: 'Rematch',
     missingTitle: 'This challenge is gone',
     missingMessage: 'It belongs to another account, or your friend has deleted theirs.',

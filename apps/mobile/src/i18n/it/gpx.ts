@@ -13,8 +13,8 @@ export const gpx: Translations['gpx'] = {
   added_other: '{{count}} giornate aggiunte',
   nothingAdded: 'Nessuna giornata aggiunta',
   noPins: 'Le giornate importate non danno pin e non valgono per le sfide.',
-  imported_one: '{{date}} · {{count}} discesa · {{vertical}}',
-  imported_other: '{{date}} · {{count}} discese · {{vertical}}',
+  imported_one: '{{date}}\n{{count}} discesa · {{vertical}}',
+  imported_other: '{{date}}\n{{count}} discese · {{vertical}}',
   duplicate: 'Già nel diario, in data {{date}}',
   failures: {
     unknown_format: 'Non è un file GPX. Esporta di nuovo la giornata scegliendo GPX.',

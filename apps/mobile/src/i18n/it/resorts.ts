@@ -38,7 +38,7 @@ export const resorts: Translations['resorts'] = {
     listTitle: 'Impianti e piste',
     lifts: 'Impianti',
     slopes: 'Piste',
-    statusFrom: 'Stato aggiornato: {{time}}',
+    statusFrom: 'Aggiornato: {{time}}',
     savedCopy: 'Mappa salvata',
     liftStatus: { open: 'Aperto', closed: 'Chiuso', unknown: 'Stato non noto' },
     slopeStatus: { open: 'Aperta', closed: 'Chiusa', unknown: 'Stato non noto' },
@@ -65,7 +65,7 @@ export const resorts: Translations['resorts'] = {
     updated: 'Previsione aggiornata: {{time}}',
     offline: 'Offline · ultima previsione: {{time}}',
     refreshFailed: 'Aggiornamento non riuscito · ultima previsione: {{time}}',
-    emptyTitle: 'Ancora nessuna previsione',
+    emptyTitle: 'Nessuna previsione',
     emptyMessage: 'Questa località non ha pubblicato il meteo.',
     conditions: {
       clear: 'Sereno',
@@ -90,7 +90,7 @@ export const resorts: Translations['resorts'] = {
     noForecast: 'Questo bollettino non ha previsioni per i prossimi giorni.',
     reported: 'Bollettino aggiornato: {{time}}',
     outdated: 'Questo bollettino non è aggiornato. Ultimi dati: {{time}}.',
-    emptyTitle: 'Ancora nessun bollettino neve',
+    emptyTitle: 'Nessun bollettino neve',
     emptyMessage: 'Questa località non ha comunicato lo stato della neve.',
   },
   cameras: {

@@ -96,7 +96,7 @@ export const social: Translations['social'] = {
     rulesTitle: 'Che cosa vale',
     rules:
       'Un risultato migliore, registrato con Traccia dopo l’invio della sfida e caricato prima della scadenza.',
-    startTracking: 'Vai a registrare',
+    startTracking: 'Registra una giornata',
     rematch: 'Rivincita',
     missingTitle: 'Questa sfida non c’è più',
     missingMessage: 'Appartiene a un altro account, oppure il tuo amico ha eliminato il suo.',

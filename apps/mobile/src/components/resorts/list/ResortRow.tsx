@@ -5,7 +5,8 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { spacing, type Tone } from '../../../theme';
+import { useWindowSize } from '../../../hooks/useWindowSize';
+import { spacing, TOUCH_TARGET_SIZE, type Tone } from '../../../theme';
 import { Badge, Figure, Icon, Row, Text, Touchable } from '../../ui';
 import { FavoriteButton } from '../FavoriteButton';
 import { WeatherIcon } from '../weather/WeatherIcon';
@@ -44,23 +45,26 @@ function LiftBadge({
 function Temperature({ resort: { weather, timeZone }, nowT }: ResortRowProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatTemperature, formatRecentTime } = useFormatters();
+  const { isNarrow } = useWindowSize();
   if (!weather) return null;
+  const style = isNarrow && styles.stackedTemperature;
+  const size = isNarrow ? 20 : 24;
   const value = formatTemperature(weather.temperatureC);
   const fetchedT = Date.parse(weather.fetchedAt);
 
   if (isReportStale('weather', weather.fetchedAt, nowT)) {
     const label = t('resorts.oldReading', { time: formatRecentTime(fetchedT, timeZone) });
     return (
-      <Row gap="xs" role="img" aria-label={`${value}, ${label}`}>
+      <Row gap="xs" style={style} role="img" aria-label={`${value}, ${label}`}>
         <Icon name="time-outline" size={17} color="onSurfaceVariant" />
-        <Figure value={value} size={24} color="onSurfaceVariant" />
+        <Figure value={value} size={size} color="onSurfaceVariant" />
       </Row>
     );
   }
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={style}>
       <WeatherIcon condition={weather.condition} size={20} time={{ t: fetchedT, timeZone }} />
-      <Figure value={value} size={24} />
+      <Figure value={value} size={size} />
     </Row>
   );
 }
@@ -81,7 +85,7 @@ export const ResortRow = memo(function ResortRow({ resort, nowT }: ResortRowProp
       >
         <TrailThumbnail thumbnail={resort.thumbnail} />
         <View style={styles.texts}>
-          <Row>
+          <Row style={styles.header}>
             <View style={styles.names}>
               <Text variant="bodyStrong" numberOfLines={2}>
                 {resort.name}
@@ -108,9 +112,8 @@ export const ResortRow = memo(function ResortRow({ resort, nowT }: ResortRowProp
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', marginRight: -spacing.md },
+  row: { marginRight: -spacing.md },
   summary: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -118,5 +121,8 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, gap: spacing.xs },
   names: { flex: 1 },
-  favorite: { paddingTop: 10 },
+  // The star overlays the end of this line only, so that the badges have the whole width.
+  header: { paddingRight: TOUCH_TARGET_SIZE },
+  favorite: { position: 'absolute', top: 10, right: 0 },
+  stackedTemperature: { flexDirection: 'column', gap: 0 },
 });

@@ -40,16 +40,18 @@ export function MapLegend({
           </Row>
         ))}
       </Row>
-      <Row isWrapping gap="lg" style={styles.entries}>
-        {STATUSES.filter((status) => lifts.some((lift) => getFeatureStatus(lift) === status)).map(
-          (status) => (
-            <Row key={status} gap="xs">
-              <LiftSymbol type="gondola" status={status} />
-              <Text variant="secondaryStrong">{t(`resorts.map.liftStatus.${status}`)}</Text>
-            </Row>
-          ),
-        )}
-        <Row gap="xs" justify="flex-end" style={styles.statusRow}>
+      <Row isWrapping gap="lg" justify="space-between" style={styles.entries}>
+        <Row isWrapping gap="lg" style={styles.entries}>
+          {STATUSES.filter((status) => lifts.some((lift) => getFeatureStatus(lift) === status)).map(
+            (status) => (
+              <Row key={status} gap="xs">
+                <LiftSymbol type="gondola" status={status} />
+                <Text variant="secondaryStrong">{t(`resorts.map.liftStatus.${status}`)}</Text>
+              </Row>
+            ),
+          )}
+        </Row>
+        <Row gap="xs" style={styles.status}>
           {isOutdated && <Icon name="cloud-offline-outline" size={16} color="warning" />}
           <Text
             variant="secondary"
@@ -66,7 +68,6 @@ export function MapLegend({
 
 const styles = StyleSheet.create({
   legend: { gap: spacing.sm },
-  entries: { rowGap: spacing.xs },
-  statusRow: { flexGrow: 1, flexShrink: 1 },
+  entries: { flexShrink: 1, rowGap: spacing.xs },
   status: { flexShrink: 1 },
 });
