@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setUpTestApi, type TestUser } from '@traccia/dev/testing/api';
-import { createTestOperator } from '@traccia/dev/testing/api/operators';
+import { createTestFeed, createTestOperator } from '@traccia/dev/testing/api/operators';
 import { createSampleResort } from '@traccia/dev/testing/api/resorts';
 import { createTestUpload } from '@traccia/dev/testing/api/sessions';
 import { RENTAL_CSV_TEMPLATE } from '@traccia/domain/rentals';
@@ -170,6 +170,29 @@ describe('reports', () => {
     const response = await operator.post(`/operator/${resource}`, input);
 
     expect(response.json().message).toContain('http or https');
+  });
+});
+
+describe('after a report from a feed whose clock is 2 minutes ahead', () => {
+  const reportedAt = '2027-01-15T17:02:00Z';
+
+  it('an operator can close a lift', async () => {
+    const id = 'kronplatz-lift-korer';
+    const feed = await createTestFeed(api);
+    await feed.put('/feeds/resorts/kronplatz/status', { reportedAt, lifts: [{ id, open: true }] });
+
+    await operator.post('/operator/lifts/status', { ids: [id], open: false });
+
+    expect((await operator.get(`/operator/lifts/${id}`)).json().open).toBe(false);
+  });
+
+  it('an operator can publish a snow report', async () => {
+    const feed = await createTestFeed(api);
+    await feed.put('/feeds/resorts/kronplatz/snow', { ...SNOW_REPORT, reportedAt });
+
+    await operator.post('/operator/snow-reports', { ...SNOW_REPORT, baseCm: 55 });
+
+    expect((await api.get('/resorts/kronplatz/snow')).json().baseCm).toBe(55);
   });
 });
 

@@ -4,8 +4,9 @@ import {
   type OperatorSnowReport,
   type SnowReportInput,
 } from '@traccia/domain/operators';
+import { max } from 'date-fns';
 import { z } from 'zod';
-import { saveSnowReport } from '../conditions/reportRepository';
+import { findSnowReport, saveSnowReport } from '../conditions/reportRepository';
 import type { AppDependencies } from '../dependencies';
 import type { ApiInstance } from '../http/server';
 import { assertResortExists, touchResorts } from '../resorts/repository';
@@ -27,7 +28,9 @@ export function registerSnowReportRoutes(app: ApiInstance, { db, clock }: AppDep
 
   async function publishReport({ resortId, ...report }: SnowReportInput): Promise<string> {
     await assertResortExists(db, resortId);
-    const reportedAt = new Date(clock.getTime()).toISOString();
+    // A feed with a fast clock can date the stored report after the server's time.
+    const stored = await findSnowReport(db, resortId);
+    const reportedAt = max([clock.getTime(), stored?.reportedAt ?? 0]).toISOString();
     await saveSnowReport(db, resortId, { ...report, reportedAt });
     return resortId;
   }

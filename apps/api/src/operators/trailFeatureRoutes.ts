@@ -5,6 +5,7 @@ import {
   slopeInputSchema,
   statusChangeSchema,
 } from '@traccia/domain/operators';
+import { max } from 'date-fns';
 import { z } from 'zod';
 import type { Database } from '../db/database';
 import type { AppDependencies } from '../dependencies';
@@ -67,6 +68,24 @@ async function editFeature(
   await updateDerivedColumns(transaction, await findResortIdsOfFeatures(transaction, table, [id]));
 }
 
+/** Dated no earlier than the stored statuses, which a feed with a fast clock can put after `now`. */
+async function setFeatureStatuses(
+  transaction: Database,
+  table: FeatureTableName,
+  { ids, open }: z.infer<typeof statusChangeSchema>,
+  now: Date,
+): Promise<void> {
+  await lockTrailFeatures(transaction);
+  const { storedAt } = await transaction
+    .selectFrom(table)
+    .select((eb) => eb.fn.max('statusReportedAt').as('storedAt'))
+    .where('id', 'in', ids)
+    .executeTakeFirstOrThrow();
+
+  const statuses = ids.map((id) => ({ id, open }));
+  await updateFeatureStatuses(transaction, table, statuses, max([now, storedAt ?? now]));
+}
+
 export function registerTrailFeatureRoutes(app: ApiInstance, { db, clock }: AppDependencies): void {
   for (const table of ['lifts', 'slopes'] as const) {
     registerResource<FeatureInput, Feature>(app, {
@@ -90,12 +109,11 @@ export function registerTrailFeatureRoutes(app: ApiInstance, { db, clock }: AppD
           response: { 204: noContentSchema },
         },
       },
-      async ({ body: { ids, open } }, reply) => {
-        const statuses = ids.map((id) => ({ id, open }));
+      async ({ body }, reply) => {
         const now = new Date(clock.getTime());
         await db
           .transaction()
-          .execute((transaction) => updateFeatureStatuses(transaction, table, statuses, now));
+          .execute((transaction) => setFeatureStatuses(transaction, table, body, now));
         return reply.code(204).send();
       },
     );
