@@ -1,13 +1,9 @@
-import { notifyManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { createNewSession } from '@traccia/dev/testing/journal/createNewSession';
 import { createTestApp, TEST_USER } from '@traccia/dev/testing/mobile/createTestApp';
 import { FakeApi } from '@traccia/dev/testing/mobile/FakeApi';
 import { renderApp } from '@traccia/dev/testing/mobile/renderApp';
 import type { NewSession } from '../services/journal';
-
-// react-query notifies components from a timer, which can fire between two steps of a test.
-notifyManager.setNotifyFunction((notify) => act(notify));
 
 const NO_CHANGES = { sessions: [], deletedSessionIds: [], cursor: 0, hasMore: false };
 
