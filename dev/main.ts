@@ -1,11 +1,14 @@
+import path from 'node:path';
 import closeWithGrace from 'close-with-grace';
 import { startDevApi } from './api/startDevApi';
 import { assertPortAvailable, LOOPBACK_HOST, parseDevSettings } from './devSettings';
-import { loadEnvironmentFile } from './environment';
+import { loadEnvironmentFile, REPOSITORY_DIRECTORY } from './environment';
 import { OPERATOR_USERNAME } from './seed/seedOperator';
 import { TEST_LOGINS } from './seed/testLogins';
 import { startAdminServer } from './startAdminServer';
 import { startPreviewServer } from './startPreviewServer';
+
+const MEDIA_DIRECTORY = path.join(REPOSITORY_DIRECTORY, '.cache/media');
 
 async function startDevelopment(): Promise<void> {
   loadEnvironmentFile();
@@ -14,11 +17,13 @@ async function startDevelopment(): Promise<void> {
   await assertPortAvailable('localhost', settings.DEV_PREVIEW_PORT, 'DEV_PREVIEW_PORT');
   await assertPortAvailable(LOOPBACK_HOST, settings.DEV_ADMIN_PORT, 'DEV_ADMIN_PORT');
 
+  console.log('Preparing the database.');
   const api = await startDevApi({
     databaseUrl: settings.DATABASE_URL,
     host: settings.DEV_HOST,
     port: settings.DEV_API_PORT,
     resortDirectory: settings.DEV_RESORT_DIRECTORY,
+    mediaDirectory: MEDIA_DIRECTORY,
     onMail: ({ to, subject, code }) => console.log(`Mail to ${to}: ${code ?? subject}`),
   });
   const admin = await startAdminServer(settings.DEV_ADMIN_PORT, api.url);

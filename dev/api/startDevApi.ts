@@ -2,6 +2,7 @@ import { buildApp } from '@traccia/api/src/app';
 import { createDatabase } from '@traccia/api/src/db/database';
 import { migrateDatabase } from '@traccia/api/src/db/migrate';
 import { createSmtpMailer } from '@traccia/api/src/mail/createSmtpMailer';
+import { DiskMediaStorage } from '@traccia/api/src/media/DiskMediaStorage';
 import { createDatabasePushSender } from '@traccia/api/src/notifications/createDatabasePushSender';
 import { seedDatabase } from '../seed';
 import { createDatabaseIfMissing } from './databases';
@@ -22,6 +23,8 @@ export interface DevApiOptions {
   resortDirectory?: string;
   /** A build of the admin tool, to serve at `/admin` as production does. */
   adminDirectory?: string;
+  /** Keeps uploaded photos across restarts. Without it they are held in memory. */
+  mediaDirectory?: string;
   onMail?: (mail: CaughtMail) => void;
 }
 
@@ -41,6 +44,7 @@ export async function startDevApi(options: DevApiOptions): Promise<DevApi> {
     port,
     resortDirectory,
     adminDirectory,
+    mediaDirectory,
     onMail,
   } = options;
   await createDatabaseIfMissing(databaseUrl);
@@ -53,7 +57,9 @@ export async function startDevApi(options: DevApiOptions): Promise<DevApi> {
     db,
     clock,
     mailer: createSmtpMailer(mailCatcher.smtpUrl, 'Traccia <traccia@example.com>'),
-    mediaStorage: new InMemoryMediaStorage(),
+    mediaStorage: mediaDirectory
+      ? await DiskMediaStorage.open(mediaDirectory)
+      : new InMemoryMediaStorage(),
     pushSender: new FakePushSender(createDatabasePushSender(db, clock)),
   };
   const app = await buildApp(dependencies, {

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@traccia/domain/time';
 import { parseTrackFile } from '@traccia/domain/trackFiles';
 import type { SkiWorkout } from '@traccia/mobile/src/platform/health';
 import type { LocalNotification } from '@traccia/mobile/src/platform/notifications';
@@ -112,9 +113,11 @@ export class Preview {
     window.location.reload();
   }
 
+  /** Each date of the clock has its own route. */
   async loadSampleDay(resortId: string): Promise<void> {
     const trailMap = await devApiClient.getTrailMap(resortId);
-    const { points } = generateSkiDay({ trailMap, startT: 0 });
+    const seed = Math.floor(this.standIns.clock.getTime() / DAY_MS);
+    const { points } = generateSkiDay({ trailMap, startT: 0, seed });
     await this.loadRoute({ name: `A day at ${trailMap.resortName}`, points });
   }
 

@@ -91,7 +91,7 @@ async function uploadDemoDay(
   }
 }
 
-/** The dev API keeps media in memory, so the files of seeded photos are missing after a start. */
+/** An API that keeps media in memory starts without the files of the seeded photos. */
 async function restoreDemoPhotoFiles({ db, mediaStorage }: SeedContext): Promise<void> {
   const photos = await db.selectFrom('photos').select(['id', 'remoteKey']).execute();
   for (const { id, remoteKey } of photos.filter(({ id }) => id.startsWith(PHOTO_ID_PREFIX))) {

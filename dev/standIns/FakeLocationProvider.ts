@@ -16,9 +16,9 @@ export class FakeLocationProvider implements LocationProvider {
   /** While set, `startTracking` rejects with it. */
   startError: Error | null = null;
   isTracking = false;
+  position: TrackPoint | null = null;
   notification: { title: string; body: string } | null = null;
 
-  private position: TrackPoint | null = null;
   private batchHandler: BatchHandler | null = null;
   private readonly positionListeners = new ListenerSet<TrackPoint>();
 

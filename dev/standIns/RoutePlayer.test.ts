@@ -60,3 +60,13 @@ it('holds the route until the app starts tracking', async () => {
 
   expect(player.nextIndex).toBe(0);
 });
+
+it('keeps the position current until the app starts tracking', async () => {
+  const { clock, location } = createPlayer([0, 1]);
+  location.isTracking = false;
+
+  clock.advance(60_000);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(location.position?.t).toBe(NOW + 60_000);
+});

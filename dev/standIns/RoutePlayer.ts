@@ -15,6 +15,7 @@ export interface Route {
 const TICK_INTERVAL_MS = 250;
 const MAX_TICK_DURATION_MS = 2000;
 const MAX_BATCH_SIZE = 600;
+const STATIONARY_FIX_INTERVAL_MS = 5000;
 
 /**
  * Feeds a route to the location stand-in. The route is retimed to start now, and the clock advances
@@ -77,13 +78,23 @@ export class RoutePlayer {
     // A tick takes longer than its interval while the app is busy.
     const elapsedMs = Math.min(Date.now() - this.lastTickTime, MAX_TICK_DURATION_MS);
     this.lastTickTime = Date.now();
-    if (!this.isPlaying) return;
     if (!this.location.isTracking) {
       this.offsetMs = null;
+      this.repeatPosition();
       return;
     }
+    if (!this.isPlaying) return;
     // The clock advances by `elapsedMs` on its own.
     await this.playUntil(this.clock.getTime() + elapsedMs * (this.speedFactor - 1));
+  }
+
+  /** A phone at rest keeps reporting its position, so its GPS signal does not look lost. */
+  private repeatPosition(): void {
+    const { position } = this.location;
+    const t = this.clock.getTime();
+    if (position && t - position.t >= STATIONARY_FIX_INTERVAL_MS) {
+      this.location.setPosition({ ...position, t, speedMs: 0 });
+    }
   }
 
   private async playUntil(time: number): Promise<void> {

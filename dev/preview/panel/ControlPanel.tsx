@@ -6,6 +6,7 @@ import { useFonts } from 'expo-font';
 import { type ReactElement, useEffect, useReducer, useState } from 'react';
 import type { Preview } from '../Preview';
 import { AccountSection } from './AccountSection';
+import { NextStep } from './NextStep';
 import './panel.css';
 import { PhoneSection } from './PhoneSection';
 import { ReceivedSection } from './ReceivedSection';
@@ -44,6 +45,7 @@ export function ControlPanel({ preview }: { preview: Preview }): ReactElement {
         <h1>
           Traccia <span>preview</span>
         </h1>
+        <NextStep preview={preview} />
         {errorMessage && <p role="alert">{errorMessage}</p>}
         <div className="panel-sections">
           <AccountSection {...sectionProps} />

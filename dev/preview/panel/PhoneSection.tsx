@@ -1,14 +1,14 @@
+import { MINUTE_MS } from '@traccia/domain/time';
 import type { ReactElement } from 'react';
 import type { PhoneSettings } from '../standIns/phoneSettings';
 import { Section, Select, Toggle } from './controls';
 import type { SectionProps } from './SectionProps';
 
-const MINUTE_MS = 60_000;
 const CLOCK_STEPS_MS = {
   '+30 min': 30 * MINUTE_MS,
   '+2 h': 120 * MINUTE_MS,
-  '+1 day': 1440 * MINUTE_MS,
 };
+const MORNING_HOUR = 9;
 const LOCATION_ANSWERS = { always: 'Always', whileUsing: 'While using', denied: 'Denied' };
 const HEALTH_ANSWERS = { granted: 'Allowed', denied: 'Denied', unavailable: 'Not installed' };
 const PERMISSION_SWITCHES = [
@@ -17,6 +17,11 @@ const PERMISSION_SWITCHES = [
   ['isCameraAllowed', 'Camera'],
   ['areNotificationsAllowed', 'Notifications'],
 ] as const;
+
+function getNextMorningTime(time: number): number {
+  const date = new Date(time);
+  return new Date(date.getFullYear(), date.getMonth(), date.getDate() + 1, MORNING_HOUR).getTime();
+}
 
 export function PhoneSection({ preview, runAction }: SectionProps): ReactElement {
   const settings = preview.getSettings();
@@ -78,6 +83,11 @@ export function PhoneSection({ preview, runAction }: SectionProps): ReactElement
             {label}
           </button>
         ))}
+        <button
+          onClick={() => runAction(() => clock.advanceTo(getNextMorningTime(clock.getTime())))}
+        >
+          Next day
+        </button>
         <button onClick={() => preview.relaunchApp()}>Kill app</button>
       </div>
     </Section>

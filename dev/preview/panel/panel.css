@@ -43,6 +43,12 @@
   overflow-wrap: anywhere;
 }
 
+.panel p.next-step {
+  margin: 0 4px 12px;
+  color: var(--primary);
+  font-weight: 600;
+}
+
 .panel p[role='alert'] {
   position: sticky;
   top: 0;

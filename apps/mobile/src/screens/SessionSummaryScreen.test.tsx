@@ -3,6 +3,7 @@ import { renderApp } from '@traccia/dev/testing/mobile/renderApp';
 import { RecordingApp } from '@traccia/dev/testing/recording/RecordingApp';
 import { DAY_MS } from '@traccia/domain/time';
 import type { TrackPoint } from '@traccia/domain/tracking';
+const SLOW_READ_DURATION_MS = 400;
 
 let app: RecordingApp;
 
@@ -118,6 +119,21 @@ describe('actions', () => {
 
     await screen.findByText('Saved to your journal');
     expect(await app.listSavedSessions()).toHaveLength(1);
+  });
+
+  it('opens the journal only once it lists the saved day', async () => {
+    await openSummary();
+    const { journal } = app.services;
+    const listSessions = journal.listSessions.bind(journal);
+    jest.spyOn(journal, 'listSessions').mockImplementation(async (userId) => {
+      await new Promise((resolve) => setTimeout(resolve, SLOW_READ_DURATION_MS));
+      return listSessions(userId);
+    });
+
+    await pressButton('Save day');
+
+    await screen.findByText('Saved to your journal');
+    expect(screen.getByRole('heading', { name: /^Season / })).toBeOnTheScreen();
   });
 
   it('discards only after a confirmation', async () => {

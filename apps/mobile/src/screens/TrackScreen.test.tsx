@@ -36,6 +36,17 @@ describe('before Start', () => {
     expect(screen.getByLabelText('GPS signal is weak')).toBeOnTheScreen();
   });
 
+  it('names no resort when the nearest is far away', async () => {
+    const app = await RecordingApp.createReady();
+    app.platform.location.setPosition(app.createSkiPoints({ runCount: 1 })[0]!);
+    await renderApp(app, 'track');
+    await screen.findByText('You are at this resort');
+
+    await act(async () => app.platform.location.setPosition(app.createRoute().lastPoint));
+
+    expect(screen.getByText('Ready to ski')).toBeOnTheScreen();
+  });
+
   it('opens Sign in for a signed-out user', async () => {
     await renderApp(await RecordingApp.install(null), 'track');
     await pressButton('Start');

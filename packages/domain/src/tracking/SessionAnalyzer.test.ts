@@ -56,6 +56,14 @@ describe('getSnapshot', () => {
     });
   });
 
+  it('is idle during the wait at the top', () => {
+    expect(getSnapshotAfter(300).currentSegment?.type).toBe('idle');
+  });
+
+  it('is no longer idle in the first metres of a run', () => {
+    expect(getSnapshotAfter(313).currentSegment?.type).toBe('other');
+  });
+
   it('names the slope during a run', () => {
     expect(getSnapshotAfter(380)).toMatchObject({
       currentSegment: { type: 'run', slopeName: 'Larici' },

@@ -28,6 +28,8 @@ import type {
 const MIN_CHECKPOINT_INTERVAL = 48;
 /** The current speed is 0 once the last point is older than this. */
 const MAX_SPEED_AGE_MS = 15_000;
+/** Above the speed of a queue and of GPS drift. */
+const MAX_IDLE_SPEED_KMH = 5;
 
 export interface LiveSnapshot {
   stats: SessionStats;
@@ -89,14 +91,15 @@ export class SessionAnalyzer {
   getSnapshot(nowT: number): LiveSnapshot {
     const openSegments = this.update();
     const { lastPoint, samples } = this.track;
-    const currentSegment = this.findCurrentSegment(openSegments);
+    const hasSpeed = lastPoint && nowT - lastPoint.t <= MAX_SPEED_AGE_MS && !this.pauses.isPaused;
+    const currentSpeedKmh = hasSpeed ? samples.speedsKmh[samples.length - 1]! : 0;
+    const currentSegment = this.findCurrentSegment(openSegments, currentSpeedKmh);
     const isLastRun = ({ segment }: MeasuredSegment): boolean =>
       segment.type === 'run' && segment !== currentSegment;
     const lastRun = openSegments.findLast(isLastRun) ?? this.settledSegments.findLast(isLastRun);
-    const hasSpeed = lastPoint && nowT - lastPoint.t <= MAX_SPEED_AGE_MS && !this.pauses.isPaused;
     return {
       stats: this.calculateStats(openSegments, nowT),
-      currentSpeedKmh: hasSpeed ? samples.speedsKmh[samples.length - 1]! : 0,
+      currentSpeedKmh,
       lastPoint,
       currentSegment,
       lastRun: lastRun?.segment.type === 'run' ? lastRun.segment : null,
@@ -169,12 +172,18 @@ export class SessionAnalyzer {
     };
   }
 
-  private findCurrentSegment(openSegments: readonly MeasuredSegment[]): Segment | null {
+  private findCurrentSegment(
+    openSegments: readonly MeasuredSegment[],
+    speedKmh: number,
+  ): Segment | null {
     const last = openSegments.at(-1);
     if (!last || last.segment.type === 'lift') return last?.segment ?? null;
     const { waypoints } = this.track;
     const ride = detectUnfinishedRide(waypoints, { start: last.span.start, end: last.span.end });
-    return ride ? measureSpan(this.track, ride).segment : last.segment;
+    if (ride) return measureSpan(this.track, ride).segment;
+    // A movement is classified as idle until it is long enough to be a traverse or a run.
+    const isDeparting = last.segment.type === 'idle' && speedKmh > MAX_IDLE_SPEED_KMH;
+    return isDeparting ? { ...last.segment, type: 'other' } : last.segment;
   }
 
   private findLastMovementT(): number {

@@ -46,7 +46,7 @@ export function useSessionSummary({ session, summary }: StoppedSession): Summary
   const navigation = useNavigation<RootScreenProps<'SessionSummary'>['navigation']>();
   const showToast = useToast();
   const { recorder, platform } = useServices();
-  const savedSessions = useSavedSessions().data;
+  const { data: savedSessions, refetch: refetchSavedSessions } = useSavedSessions();
   // A new phone does not know the user's records until it has downloaded the journal.
   const isJournalComplete = useIsJournalRestored().data;
   const { analysis, recording, resortName, timeZone } = summary;
@@ -81,7 +81,9 @@ export function useSessionSummary({ session, summary }: StoppedSession): Summary
 
   const saving = useMutation({
     mutationFn: (_action: 'save' | 'challenge') => recorder.save(),
-    onSuccess: ({ sessionId }, action) => {
+    onSuccess: async ({ sessionId }, action) => {
+      // The next screen reads this query, and must not open on the list without the new session.
+      await refetchSavedSessions();
       platform.haptics.play('success');
       showToast(t('session.summary.saved'));
       navigation.popTo('Tabs', { screen: 'Journal' });

@@ -8,6 +8,9 @@ import { useCurrentPosition } from '../useCurrentPosition';
 import { usePublicResource } from '../usePublicResource';
 import { useNearbyTrailMaps } from './useNearbyTrailMaps';
 
+/** A resort beyond a day trip says nothing about where the skier is. */
+const MAX_RESORT_DISTANCE_M = 200_000;
+
 export interface NearestResort {
   resort: Resort;
   /** To the edge of its slopes, and 0 among them. */
@@ -35,7 +38,8 @@ function findNearestResort(position: GeoPoint, resorts: readonly Resort[]): Near
     resort,
     distanceM: calculateResortDistanceM(position, resort),
   }));
-  return candidates.sort((a, b) => a.distanceM - b.distanceM)[0] ?? null;
+  const [nearest] = candidates.sort((a, b) => a.distanceM - b.distanceM);
+  return nearest && nearest.distanceM <= MAX_RESORT_DISTANCE_M ? nearest : null;
 }
 
 /** Where the skier is before Start. It uses GPS only while the screen is visible, and never prompts. */
