@@ -10,8 +10,7 @@ export async function updatePosition(
   userId: string,
   { lat, lon, recordedAt }: PositionUpdate,
 ): Promise<void> {
-  const bounds = { minLat: lat, maxLat: lat, minLon: lon, maxLon: lon };
-  const resortId = findResortAtPosition(await findTrailMapsNear(db, bounds), { lat, lon });
+  const resortId = findResortAtPosition(await findTrailMapsNear(db, [{ lat, lon }]), { lat, lon });
   // A phone whose clock is ahead must not extend the time for which a position is shown.
   const recordedT = Math.min(Date.parse(recordedAt), clock.getTime());
 

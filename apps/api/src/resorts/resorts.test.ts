@@ -1,7 +1,6 @@
 import { gunzipSync } from 'node:zlib';
 import { setUpTestApi, TEST_START_TIME } from '@traccia/dev/testing/api';
 import { createSampleResort, createTestResort } from '@traccia/dev/testing/api/resorts';
-import { createBoundsAround } from '@traccia/domain/geo';
 import { resortListSchema } from '@traccia/domain/resorts';
 import { trailMapSchema } from '@traccia/domain/trailMaps';
 import { updateFeatureStatuses, type FeatureStatus } from './featureRepository';
@@ -118,12 +117,23 @@ it('answers concurrent requests for known and unknown resorts separately', async
 });
 
 describe('findTrailMapsNear', () => {
-  it('finds only the resort around the bounds', async () => {
+  it('finds only the resort around a point', async () => {
     await createSampleResort(api, 'livigno');
     const { lifts } = await createSampleResort(api, 'kronplatz');
 
-    const trailMaps = await findTrailMapsNear(api.db, createBoundsAround(lifts[0]!.topGeo, 100));
+    const trailMaps = await findTrailMapsNear(api.db, [lifts[0]!.topGeo]);
 
     expect(trailMaps.map(({ resortId }) => resortId)).toEqual(['kronplatz']);
+  });
+
+  it('leaves out a resort that lies between two distant points', async () => {
+    await createSampleResort(api, 'kronplatz');
+
+    const trailMaps = await findTrailMapsNear(api.db, [
+      { lat: 45, lon: 9 },
+      { lat: 48, lon: 14 },
+    ]);
+
+    expect(trailMaps).toEqual([]);
   });
 });

@@ -1,4 +1,4 @@
-import { expandBounds, type GeoBounds } from '@traccia/domain/geo';
+import { calculateBounds, expandBounds, isWithinBounds, type GeoPoint } from '@traccia/domain/geo';
 import type { TrailMap } from '@traccia/domain/trailMaps';
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
@@ -61,14 +61,19 @@ export async function getTrailMap(db: Database, resortId: string): Promise<Trail
 }
 
 /**
- * The trail maps within 3 km of `bounds`, by resort id. A map is the same object until its
+ * The trail maps within 3 km of one of `points`, by resort id. A map is the same object until its
  * resort changes, so callers must not modify it.
  */
-export async function findTrailMapsNear(db: Database, bounds: GeoBounds): Promise<TrailMap[]> {
+export async function findTrailMapsNear(
+  db: Database,
+  points: readonly GeoPoint[],
+): Promise<TrailMap[]> {
+  const bounds = calculateBounds(points);
+  if (!bounds) return [];
   const { minLat, minLon, maxLat, maxLon } = expandBounds(bounds, NEARBY_MARGIN_M);
   const resorts = await db
     .selectFrom('resorts')
-    .select(['id', 'revision'])
+    .select(['id', 'revision', 'bounds'])
     .where(sql`(bounds->'minLat')::float8`, '<=', maxLat)
     .where(sql`(bounds->'maxLat')::float8`, '>=', minLat)
     .where(sql`(bounds->'minLon')::float8`, '<=', maxLon)
@@ -77,7 +82,10 @@ export async function findTrailMapsNear(db: Database, bounds: GeoBounds): Promis
     .execute();
 
   const trailMaps: TrailMap[] = [];
-  for (const { id, revision } of resorts) {
+  for (const { id, revision, bounds: resortBounds } of resorts) {
+    // The box around a long drive or one outlier holds resorts that the track never came near.
+    const nearbyBounds = expandBounds(resortBounds!, NEARBY_MARGIN_M);
+    if (!points.some((point) => isWithinBounds(point, nearbyBounds))) continue;
     const cacheKey = `${id}@${revision}`;
     const trailMap = trailMapsByRevision.get(cacheKey) ?? (await getTrailMap(db, id));
     trailMapsByRevision.set(cacheKey, trailMap);

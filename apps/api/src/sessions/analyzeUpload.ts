@@ -1,4 +1,3 @@
-import { calculateBounds } from '@traccia/domain/geo';
 import { createRouteOutline, type RouteOutline } from '@traccia/domain/journal';
 import type { SessionUpload } from '@traccia/domain/sessions';
 import { getLocalDate } from '@traccia/domain/time';
@@ -10,8 +9,10 @@ import {
   TrackEncodingError,
   type SessionAnalysis,
   type TrackPoint,
+  type TrailIndex,
 } from '@traccia/domain/tracking';
 import type { TrailMap } from '@traccia/domain/trailMaps';
+import { LRUCache } from 'lru-cache';
 import type { Database } from '../db/database';
 import { ApiError } from '../http/ApiError';
 import { findTrailMapsNear } from '../resorts/trailMapRepository';
@@ -24,6 +25,10 @@ export interface AnalyzedUpload {
   localDate: string;
 }
 
+const trailIndexes = new LRUCache<string, { trailMaps: TrailMap[]; trailIndex: TrailIndex }>({
+  max: 30,
+});
+
 function decodePoints(track: Buffer): TrackPoint[] {
   try {
     return decodeTrack(track);
@@ -35,9 +40,15 @@ function decodePoints(track: Buffer): TrackPoint[] {
   }
 }
 
-async function findTrailMaps(db: Database, points: TrackPoint[]): Promise<TrailMap[]> {
-  const bounds = calculateBounds(points.filter(hasValidCoordinates));
-  return bounds ? findTrailMapsNear(db, bounds) : [];
+/** An index is faster on the cells that an earlier track has visited. */
+function getTrailIndex(trailMaps: TrailMap[]): TrailIndex {
+  const key = trailMaps.map(({ resortId }) => resortId).join();
+  const cached = trailIndexes.get(key);
+  if (cached?.trailMaps.every((trailMap, index) => trailMap === trailMaps[index]))
+    return cached.trailIndex;
+  const trailIndex = createTrailIndex(trailMaps);
+  trailIndexes.set(key, { trailMaps, trailIndex });
+  return trailIndex;
 }
 
 /** Computes everything that the server stores about a session from the uploaded points. */
@@ -51,9 +62,9 @@ export async function analyzeUpload(db: Database, upload: SessionUpload): Promis
     throw new ApiError(400, 'empty_track', 'track has no point between startedAt and endedAt');
   }
 
-  const trailMaps = await findTrailMaps(db, points);
+  const trailMaps = await findTrailMapsNear(db, points.filter(hasValidCoordinates));
   const recording = { startT, endT, points, pauses, trim };
-  const { route, ...analysis } = analyzeSession(recording, createTrailIndex(trailMaps));
+  const { route, ...analysis } = analyzeSession(recording, getTrailIndex(trailMaps));
   const timeZone =
     trailMaps.find(({ resortId }) => resortId === analysis.resortId)?.timeZone ?? deviceTimeZone;
 

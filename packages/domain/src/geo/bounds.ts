@@ -28,3 +28,9 @@ export function expandBounds(bounds: GeoBounds, marginM: number): GeoBounds {
 export function createBoundsAround({ lat, lon }: GeoPoint, radiusM: number): GeoBounds {
   return expandBounds({ minLat: lat, minLon: lon, maxLat: lat, maxLon: lon }, radiusM);
 }
+
+export function isWithinBounds({ lat, lon }: GeoPoint, bounds: GeoBounds): boolean {
+  return (
+    lat >= bounds.minLat && lat <= bounds.maxLat && lon >= bounds.minLon && lon <= bounds.maxLon
+  );
+}

@@ -70,11 +70,18 @@ function assertPointCount(pointCount: number): void {
   }
 }
 
-function assertValidPoint({ t, lat, lon }: TrackPoint, index: number): void {
-  if (!(isInRange(t, 0, MAX_T) && isInRange(lat, -90, 90) && isInRange(lon, -180, 180))) {
+function assertValidPoint(point: TrackPoint, index: number): void {
+  const isValid =
+    isInRange(point.t, 0, MAX_T) &&
+    isInRange(point.lat, -90, 90) &&
+    isInRange(point.lon, -180, 180) &&
+    isInRange(point.altM ?? 0, -MAX_ALTITUDE_M, MAX_ALTITUDE_M) &&
+    isInRange(point.accuracyM ?? 0, 0, MAX_STORED_ACCURACY_M) &&
+    isInRange(point.speedMs ?? 0, 0, MAX_STORED_SPEED_MS);
+  if (!isValid) {
     throw new TrackEncodingError(
       'invalid_point',
-      `Point ${index} is out of range: t=${t}, lat=${lat}, lon=${lon}`,
+      `Point ${index} is out of range: ${JSON.stringify(point)}`,
     );
   }
 }
@@ -169,14 +176,14 @@ export function decodeTrack(bytes: Uint8Array): TrackPoint[] {
 
   const points: TrackPoint[] = [];
   for (let index = 0; index < pointCount; index++) {
-    const point = roundTrackPoint({
+    const point = {
       t: readT() ?? NaN,
       lat: readLat() ?? NaN,
       lon: readLon() ?? NaN,
       altM: readAltM(),
       accuracyM: readAccuracyM(),
       speedMs: readSpeedMs(),
-    });
+    };
     assertValidPoint(point, index);
     points.push(point);
   }

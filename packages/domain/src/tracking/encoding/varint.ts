@@ -41,5 +41,5 @@ export function encodeZigzag(value: number): number {
 }
 
 export function decodeZigzag(value: number): number {
-  return value % 2 === 0 ? value / 2 : -(value + 1) / 2;
+  return (value & 1) === 0 ? value / 2 : -(value + 1) / 2;
 }

@@ -38,6 +38,12 @@ describe('point filter', () => {
     expect(analyzePoints([...points, ...points]).route).toHaveLength(21);
   });
 
+  it('drops a point less than 100 ms after the last kept point', () => {
+    const latePoints = points.map((point) => ({ ...point, t: point.t + 99 }));
+
+    expect(analyzePoints([...points, ...latePoints]).route).toHaveLength(21);
+  });
+
   it('sorts a batch by time', () => {
     expect(analyzePoints([...points].reverse()).route).toEqual(analyzePoints(points).route);
   });

@@ -4,6 +4,8 @@ import { KeptPoints } from './KeptPoints';
 
 export const MAX_ACCURACY_M = 30;
 const MAX_JUMP_SPEED_MS = 150 / 3.6;
+/** No phone reports more often. The limit bounds the points in the later stages' time windows. */
+const MIN_POINT_INTERVAL_MS = 100;
 /** This many of the newest kept points can still turn out to be outliers. */
 const REVOCABLE_POINT_COUNT = 3;
 /** This many dropped points that agree with each other outvote the newest kept points. */
@@ -39,7 +41,7 @@ export class PointFilter {
     if (!hasValidCoordinates(point) || (point.accuracyM ?? 0) > MAX_ACCURACY_M) return;
     const { kept } = this;
     const last = kept.length - 1;
-    if (last >= 0 && point.t <= kept.times[last]!) return;
+    if (last >= 0 && point.t < kept.times[last]! + MIN_POINT_INTERVAL_MS) return;
     kept.addPoint(point);
     if (last < 0) return;
 
@@ -63,7 +65,7 @@ export class PointFilter {
 
   private rejectPoint(point: TrackPoint): void {
     const lastRejectedPoint = this.rejectedPoints.at(-1);
-    if (lastRejectedPoint && point.t <= lastRejectedPoint.t) return;
+    if (lastRejectedPoint && point.t < lastRejectedPoint.t + MIN_POINT_INTERVAL_MS) return;
     if (lastRejectedPoint && isJump(lastRejectedPoint, point)) this.rejectedPoints = [];
     this.rejectedPoints.push(point);
     if (this.rejectedPoints.length === QUORUM_POINT_COUNT) this.acceptQuorum(this.rejectedPoints);

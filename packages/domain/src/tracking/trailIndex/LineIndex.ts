@@ -43,6 +43,7 @@ const MATCH_RADIUS_M = 60;
 const CELLS_PER_DEGREE = 1000;
 /** Half the diagonal of a cell at the equator, where cells are largest. */
 const CELL_RADIUS_M = 80;
+const CELL_REACH_M = CELL_RADIUS_M + MATCH_RADIUS_M;
 
 /** A spatial index of polylines. */
 export class LineIndex<Feature extends LineFeature> {
@@ -106,23 +107,25 @@ export class LineIndex<Feature extends LineFeature> {
     const key = row * 361 * CELLS_PER_DEGREE + column;
     let cell = this.cells.get(key);
     if (!cell) {
-      cell = this.createCell({ lat: row / CELLS_PER_DEGREE, lon: column / CELLS_PER_DEGREE });
-      this.cells.set(key, cell);
+      const center = { lat: row / CELLS_PER_DEGREE, lon: column / CELLS_PER_DEGREE };
+      const candidates = this.findCandidates(center, CELL_REACH_M);
+      cell = this.createCell(center, candidates);
+      // Storing only the cells around features bounds a long-lived index by the size of its map.
+      if (candidates.length > 0) this.cells.set(key, cell);
     }
     return cell;
   }
 
-  private createCell(center: GeoPoint): Cell<Feature> {
-    const radiusM = CELL_RADIUS_M + MATCH_RADIUS_M;
+  private createCell(center: GeoPoint, candidates: Feature[]): Cell<Feature> {
     const lines: Cell<Feature>['lines'] = [];
-    for (const feature of this.findCandidates(center, radiusM)) {
+    for (const feature of candidates) {
       const edges: Edge[] = [];
       let alongM = 0;
       for (let index = 1; index < feature.geometry.length; index++) {
         const edge = createEdge(feature.geometry[index - 1]!, feature.geometry[index]!, center);
         edge.startAlongM = alongM;
         alongM += edge.lengthM;
-        if (calculateOffsetM(edge, findNearestFraction(edge, 0, 0), 0, 0) <= radiusM) {
+        if (calculateOffsetM(edge, findNearestFraction(edge, 0, 0), 0, 0) <= CELL_REACH_M) {
           edges.push(edge);
         }
       }
