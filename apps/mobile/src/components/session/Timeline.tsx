@@ -53,6 +53,7 @@ function LiftRow({ ride }: { ride: LiftRide }): ReactElement {
   const name =
     ride.liftName ??
     t(ride.liftType ? `common.liftType.${ride.liftType}` : 'session.timeline.lift');
+  const title = ride.liftName ? t('session.timeline.namedLift', { name }) : name;
   const vertical = formatHeight(ride.verticalM).text;
   const duration = formatDuration(getDurationS(ride));
   return (
@@ -60,7 +61,7 @@ function LiftRow({ ride }: { ride: LiftRide }): ReactElement {
       icon={LIFT_ICONS[ride.liftType ?? 'gondola']}
       name={name}
       detail={`↑ ${vertical} · ${duration}`}
-      label={t('session.timeline.liftLabel', { name, vertical, duration })}
+      label={t('session.timeline.liftLabel', { title, vertical, duration })}
     />
   );
 }
@@ -76,12 +77,14 @@ function RunRow({ run, number, isFastest, onPress }: RunRowProps): ReactElement 
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatHeight, formatLength, formatSpeed, formatTimer } = useFormatters();
-  const name = run.slopeName ?? t('session.timeline.run', { number });
+  const title = t('session.timeline.run', { number });
   const vertical = formatHeight(run.verticalM).text;
   const distance = formatLength(run.distanceM).text;
   const speed = formatSpeed(run.maxSpeedKmh);
   const label = [
-    t('session.timeline.runLabel', { number, name, vertical, distance, speed: speed.text }),
+    title,
+    run.slopeName,
+    t('session.timeline.runFigures', { vertical, distance, speed: speed.text }),
     run.difficulty && t(`common.difficulty.${run.difficulty}`),
     isFastest && t('session.timeline.fastest'),
   ]
@@ -99,7 +102,7 @@ function RunRow({ run, number, isFastest, onPress }: RunRowProps): ReactElement 
         <Row>
           {run.slopeId !== null && <DifficultyDot difficulty={run.difficulty} />}
           <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
-            {name}
+            {run.slopeName ?? title}
           </Text>
           {isFastest && <Icon name="trophy" size={14} color="gold" />}
         </Row>

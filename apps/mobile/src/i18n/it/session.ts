@@ -30,10 +30,10 @@ export const session: Translations['session'] = {
     title: 'Discese',
     skied: '{{distance}} sciati',
     run: 'Discesa {{number}}',
-    runLabel:
-      'Discesa {{number}}, {{name}}, {{vertical}} di dislivello, {{distance}}, massima {{speed}}',
+    runFigures: '{{vertical}} di dislivello, {{distance}}, massima {{speed}}',
     lift: 'Impianto',
-    liftLabel: 'Impianto {{name}}, {{vertical}} di salita, {{duration}}',
+    namedLift: 'Impianto {{name}}',
+    liftLabel: '{{title}}, {{vertical}} di salita, {{duration}}',
     break: 'Sosta',
     fastest: 'Discesa più veloce',
   },
