@@ -5,10 +5,11 @@ import {
   selectBulletin,
   weatherSchema,
 } from '@traccia/domain/conditions';
+import { DAY_MS } from '@traccia/domain/time';
 import { createTemporaryDatabase } from './databases';
 import { startDevApi, type DevApi } from './startDevApi';
 
-const WEEK_MS = 7 * 86_400_000;
+const WEEK_MS = 7 * DAY_MS;
 
 let database: Awaited<ReturnType<typeof createTemporaryDatabase>>;
 let api: DevApi;

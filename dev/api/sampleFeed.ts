@@ -1,8 +1,9 @@
 import type { AppDependencies } from '@traccia/api/src/dependencies';
 import type { ApiInstance } from '@traccia/api/src/http/server';
+import { MINUTE_MS } from '@traccia/domain/time';
 import { publishSampleReports } from '../seed/publishSampleReports';
 
-const PUBLISH_INTERVAL_MS = 15 * 60_000;
+const PUBLISH_INTERVAL_MS = 15 * MINUTE_MS;
 const CONTENT_PATH_PATTERN = /^\/(resorts|operator)\b/;
 
 /**

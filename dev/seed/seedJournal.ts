@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { savePhoto } from '@traccia/api/src/photos/service';
 import { getTrailMap } from '@traccia/api/src/resorts/trailMapRepository';
 import { saveSession } from '@traccia/api/src/sessions/service';
-import { addDays, getLocalDate } from '@traccia/domain/time';
+import { addDays, getLocalDate, MINUTE_MS } from '@traccia/domain/time';
 import { drawCameraStill } from '../api/drawCameraStill';
 import { createSessionUpload } from '../sampleData/createSessionUpload';
 import { generateSkiDay } from '../sampleData/generateSkiDay';
@@ -69,7 +69,7 @@ async function uploadDemoDay(
   const localDate = addDays(getLocalDate(context.clock.getTime(), TIME_ZONE), -ageDays);
   const day = generateSkiDay({
     trailMap: await getTrailMap(context.db, resortId),
-    startT: Date.parse(`${localDate}T08:00:00Z`) + (ageDays % 50) * 60_000,
+    startT: Date.parse(`${localDate}T08:00:00Z`) + (ageDays % 50) * MINUTE_MS,
     seed: ageDays,
     runCount,
     maxSpeedKmh,
