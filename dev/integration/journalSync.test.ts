@@ -324,4 +324,18 @@ describe('deleting', () => {
       { uploadState: 'uploaded', photos: [] },
     ]);
   });
+
+  it('drops the queued upload of a photo that the change feed reports as deleted', async () => {
+    const photoPath = `/photos/${session.photos[0]?.id}`;
+    await phone.saveSession(session);
+    loseResponses(`PUT ${photoPath}`);
+    await phone.sync.synchronize();
+    await user.delete(photoPath);
+    phone.interceptRequest = (route, send) =>
+      route === `PUT ${photoPath}` ? Promise.reject(new TypeError('Connection reset')) : send();
+
+    await phone.sync.synchronize();
+
+    expect(await phone.journal.countPendingDays(user.id)).toBe(0);
+  });
 });

@@ -47,6 +47,17 @@ export async function deleteOperation(sql: SqlConnection, operationId: number): 
   await sql.runAsync('DELETE FROM sync_operations WHERE id = ?', [operationId]);
 }
 
+export async function deleteTargetOperation(
+  sql: SqlConnection,
+  userId: string,
+  targetId: string,
+): Promise<void> {
+  await sql.runAsync('DELETE FROM sync_operations WHERE user_id = ? AND target_id = ?', [
+    userId,
+    targetId,
+  ]);
+}
+
 export async function deleteSessionOperations(
   sql: SqlConnection,
   userId: string,

@@ -7,19 +7,14 @@ import {
   TrackFileError,
   type TrackFileErrorCode,
 } from '@traccia/domain/trackFiles';
-import {
-  analyzeSession,
-  createTrailIndex,
-  MAX_TRACK_POINT_COUNT,
-  type Recording,
-  type SessionStats,
-} from '@traccia/domain/tracking';
+import { MAX_TRACK_POINT_COUNT, type Recording, type SessionStats } from '@traccia/domain/tracking';
 import type { PickedFile } from '../../platform/files';
 import type { Device } from '../../platform/system';
 import type { Journal } from '../journal';
+import { createSummary } from '../recording/createSummary';
 import type { TrailMapCache } from '../trailMapCache';
 
-/** Parsing yields to the screen after this many characters. */
+/** Parsing yields to the event loop after this many characters. */
 const CHUNK_LENGTH = 128 * 1024;
 /** The share of a file's progress that parsing takes. Analysing and saving take the rest. */
 const PARSING_SHARE = 0.8;
@@ -38,7 +33,7 @@ interface GpxImporterDependencies {
   device: Device;
 }
 
-function yieldToScreen(): Promise<void> {
+function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
@@ -50,7 +45,7 @@ async function readRecordings(
   const parser = new GpxParser();
   for (let offset = 0; offset < text.length; offset += CHUNK_LENGTH) {
     onProgress(offset / text.length);
-    await yieldToScreen();
+    await yieldToEventLoop();
     parser.write(text.slice(offset, offset + CHUNK_LENGTH));
   }
   return splitIntoRecordings(parser.end());
@@ -78,7 +73,7 @@ export class GpxImporter {
     const results: ImportResult[] = [];
     for (const recording of recordings) {
       onProgress(PARSING_SHARE + ((1 - PARSING_SHARE) * results.length) / recordings.length);
-      await yieldToScreen();
+      await yieldToEventLoop();
       results.push(
         await this.importRecording(userId, recording).catch((): ImportResult => ({
           status: 'failed',
@@ -100,21 +95,16 @@ export class GpxImporter {
     if (overlappingSession) return { status: 'duplicate', localDate: overlappingSession.localDate };
 
     const trailMaps = await trailMapCache.loadWithin(calculateBounds(recording.points)!);
-    const analysis = analyzeSession(recording, createTrailIndex(trailMaps));
-    const { stats } = analysis;
+    const summary = createSummary(recording, trailMaps, device.getTimeZone());
+    const { resortName, timeZone } = summary;
+    const { stats } = summary.analysis;
     if (stats.runCount + stats.liftCount === 0) return { status: 'failed', reason: 'no_skiing' };
 
-    const trailMap = trailMaps.find(({ resortId }) => resortId === analysis.resortId);
-    const timeZone = trailMap?.timeZone ?? device.getTimeZone();
-    const resortName = trailMap?.resortName ?? null;
     await journal.saveSession({
+      ...summary,
       id: device.createUuid(),
       userId,
       source: 'imported',
-      recording,
-      analysis,
-      timeZone,
-      resortName,
       hasMockLocation: false,
       photos: [],
     });

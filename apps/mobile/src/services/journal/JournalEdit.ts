@@ -1,6 +1,9 @@
 import { deletePhoto, listPhotos, type SavedPhoto } from '../../db/repositories/photoRepository';
 import { deleteSession, findSession } from '../../db/repositories/sessionRepository';
-import { deleteSessionOperations } from '../../db/repositories/syncRepository';
+import {
+  deleteSessionOperations,
+  deleteTargetOperation,
+} from '../../db/repositories/syncRepository';
 import type { SqlConnection } from '../../platform/storage';
 
 /**
@@ -29,8 +32,10 @@ export class JournalEdit {
     await deleteSessionOperations(sql, userId, sessionId);
   }
 
+  /** Removes the photo and its queued upload from this phone. */
   async removePhoto({ id, path }: SavedPhoto): Promise<void> {
     await deletePhoto(this.sql, this.userId, id);
+    await deleteTargetOperation(this.sql, this.userId, id);
     if (path !== null) this.orphanedPhotoPaths.push(path);
   }
 }

@@ -161,7 +161,6 @@ export class SyncPass {
       } else if (rejectionCode === 'photo_deleted') {
         const photo = await findPhoto(edit.sql, edit.userId, operation.targetId);
         if (photo) await edit.removePhoto(photo);
-        await deleteOperation(edit.sql, operation.id);
       } else {
         await rejectOperation(edit.sql, operation.id, rejectionCode);
       }

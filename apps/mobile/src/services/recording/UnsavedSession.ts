@@ -1,7 +1,6 @@
 import { calculateBounds, type GeoBounds, type GeoPoint } from '@traccia/domain/geo';
 import { HOUR_MS, MINUTE_MS } from '@traccia/domain/time';
 import {
-  analyzeSession,
   createTrailIndex,
   hasValidCoordinates,
   MAX_ACCURACY_M,
@@ -13,6 +12,7 @@ import type { TrailMap } from '@traccia/domain/trailMaps';
 import type { LocationBatch } from '../../platform/location';
 import type { KeyValueStorage } from '../../platform/storage';
 import type { RecordingState, RecordingStatus, SessionSummary } from '../../store/recordingStore';
+import { createSummary } from './createSummary';
 import { LiveAnalysis } from './LiveAnalysis';
 import {
   createRecording,
@@ -171,9 +171,7 @@ export class UnsavedSession {
       status,
       session: header,
       live: header.stop ? null : { ...this.analysis.state, lastReceivedPoint },
-      summary:
-        header.stop &&
-        (this.cachedSummary ??= this.createSummary(header.stop.endT, deviceTimeZone)),
+      summary: header.stop && this.getSummary(header.stop.endT, deviceTimeZone),
       trailMaps,
       hasStorageError,
       isDamaged,
@@ -231,15 +229,12 @@ export class UnsavedSession {
     return Math.max(this.header.pausedT ?? t, this.lastActiveT);
   }
 
-  private createSummary(endT: number, deviceTimeZone: string): SessionSummary {
-    const recording = createRecording(this.header, this.points, endT);
-    const analysis = analyzeSession(recording, this.trailIndex);
-    const trailMap = this.trailMaps.find(({ resortId }) => resortId === analysis.resortId);
-    return {
-      recording,
-      analysis,
-      resortName: trailMap?.resortName ?? null,
-      timeZone: trailMap?.timeZone ?? deviceTimeZone,
-    };
+  private getSummary(endT: number, deviceTimeZone: string): SessionSummary {
+    this.cachedSummary ??= createSummary(
+      createRecording(this.header, this.points, endT),
+      this.trailMaps,
+      deviceTimeZone,
+    );
+    return this.cachedSummary;
   }
 }
