@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestApp, TEST_USER } from '@traccia/dev/testing/mobile/createTestApp';
 import { FakeApi } from '@traccia/dev/testing/mobile/FakeApi';
+import { pressButton } from '@traccia/dev/testing/mobile/pressButton';
 import { renderApp } from '@traccia/dev/testing/mobile/renderApp';
 import { createSocialApi, createTestFriend, respondWithFriends } from '@traccia/dev/testing/social';
 
@@ -21,11 +22,6 @@ async function openFriends(api: FakeApi, user = SHARING_USER) {
   const app = await createTestApp({ user, api });
   await renderApp(app, 'friends');
   return app;
-}
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 describe('states', () => {

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { createNewSession } from '@traccia/dev/testing/journal/createNewSession';
 import { createTestApp, TEST_USER } from '@traccia/dev/testing/mobile/createTestApp';
 import { FakeApi } from '@traccia/dev/testing/mobile/FakeApi';
+import { pressButton } from '@traccia/dev/testing/mobile/pressButton';
 import { renderApp } from '@traccia/dev/testing/mobile/renderApp';
 import type { NewSession } from '../services/journal';
 
@@ -24,11 +25,6 @@ async function renderJournal(sessions: NewSession[], linkPath = 'journal', api =
   await app.services.journalSync.synchronize();
   await renderApp(app, linkPath);
   return app;
-}
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 describe('Journal', () => {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createNewSession } from '@traccia/dev/testing/journal/createNewSession';
 import { createTestApp, TEST_USER, type TestApp } from '@traccia/dev/testing/mobile/createTestApp';
+import { pressButton } from '@traccia/dev/testing/mobile/pressButton';
 import { renderApp } from '@traccia/dev/testing/mobile/renderApp';
 import {
   acceptSessionUpload,
@@ -28,11 +29,6 @@ async function createAppWithSessions(sessions: NewSession[]): Promise<TestApp> {
   });
   for (const session of sessions) await saveUploadedSession(app, session);
   return app;
-}
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 async function openFormForMarco(sessions = [EARLIER_SESSION, LATEST_SESSION]) {

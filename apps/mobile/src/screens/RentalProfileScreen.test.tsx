@@ -1,12 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createNewSession } from '@traccia/dev/testing/journal/createNewSession';
 import { TEST_USER, type TestApp } from '@traccia/dev/testing/mobile/createTestApp';
+import { pressButton } from '@traccia/dev/testing/mobile/pressButton';
 import { createRentalsApp, renderRentalsTab } from '@traccia/dev/testing/mobile/renderRentalsTab';
 import { createTestProfile } from '@traccia/dev/testing/rentals';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function fillFields(valuesByLabel: Record<string, string>) {
   for (const [label, value] of Object.entries(valuesByLabel)) {

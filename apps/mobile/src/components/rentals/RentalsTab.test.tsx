@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { createTestApp } from '@traccia/dev/testing/mobile/createTestApp';
+import { pressButton } from '@traccia/dev/testing/mobile/pressButton';
 import { createRentalsApp, renderRentalsTab } from '@traccia/dev/testing/mobile/renderRentalsTab';
 import { createBulletin } from '@traccia/dev/testing/mobile/resortContent';
 import {
@@ -22,10 +23,6 @@ const CHEAP_SHOP = createTestShop({
 });
 const SHOPS = [CHEAP_SHOP, NEAR_SHOP];
 const EXPERT = createTestProfile({ level: 'advanced', terrain: 'mixed' });
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function listShopNames() {
   return screen.queryAllByText(/^(Noleggio|Sci) /).map((text) => text.props.children);

@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createNewSession } from '@traccia/dev/testing/journal/createNewSession';
 import { createTestApp, TEST_USER, type TestApp } from '@traccia/dev/testing/mobile/createTestApp';
+import { pressButton } from '@traccia/dev/testing/mobile/pressButton';
 import { renderApp } from '@traccia/dev/testing/mobile/renderApp';
 import { parseGpx } from '@traccia/domain/trackFiles';
 
@@ -9,8 +10,8 @@ const session = createNewSession(TEST_USER.id);
 async function exportDay(app: TestApp): Promise<void> {
   await app.services.journal.saveSession(session);
   await renderApp(app, 'days/2027-01-09');
-  fireEvent.press(await screen.findByRole('button', { name: 'Day options' }));
-  fireEvent.press(screen.getByText('Export as GPX'));
+  await pressButton('Day options');
+  await pressButton(/Export as GPX/);
 }
 
 describe('GPX export', () => {
