@@ -51,4 +51,7 @@ test('a screen that throws', async ({ phone }) => {
     phone.page.getByRole('heading', { name: phone.t('common.errors.crashTitle') }),
   ).toBeVisible();
   await phone.capture('error-boundary');
+
+  await phone.pressButton(phone.t('common.back'));
+  await expect(phone.page.getByLabel(phone.t('resorts.search'))).toBeVisible();
 });

@@ -72,6 +72,11 @@ const lightTones: Record<Tone, ToneColors> = {
   violet: { foreground: '#5B3CC4', background: '#EBE5FD', border: '#C5B6F4' },
 };
 
+/** Gold that is dark enough for text looks brown in the light theme, so icons take `colors.gold`. */
+export function getIconTint({ colors, tones }: Theme, tone: Tone): string {
+  return tone === 'gold' ? colors.gold : tones[tone].foreground;
+}
+
 export interface Theme {
   isDark: boolean;
   colors: Record<ColorToken, string>;

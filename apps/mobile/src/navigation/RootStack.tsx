@@ -35,7 +35,11 @@ export function RootStack(): ReactElement {
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+      screenLayout={({ children, navigation, route }) => (
+        <ErrorBoundary onBack={route.name === 'Tabs' ? undefined : () => navigation.goBack()}>
+          {children}
+        </ErrorBoundary>
+      )}
     >
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="SignIn" component={SignInScreen} />

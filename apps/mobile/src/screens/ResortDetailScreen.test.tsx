@@ -155,7 +155,7 @@ describe('Snow', () => {
 
     await renderTab('snow', { snow: { ...report, forecast } });
 
-    expect(await screen.findByText('14 cm in the next 2 days')).toBeOnTheScreen();
+    expect(await screen.findByText('14 cm over the next 2 days')).toBeOnTheScreen();
   });
 
   it('labels a report that is two days old', async () => {

@@ -18,6 +18,7 @@ export function ImportEntryRow({ entry, onOpenDay }: ImportEntryRowProps): React
         icon="alert-circle"
         tone="error"
         title={entry.fileName}
+        isTitleTruncated
         subtitle={t(`gpx.failures.${entry.reason}`)}
       />
     );
@@ -31,6 +32,7 @@ export function ImportEntryRow({ entry, onOpenDay }: ImportEntryRowProps): React
         icon="copy-outline"
         tone="neutral"
         title={entry.fileName}
+        isTitleTruncated
         subtitle={t('gpx.duplicate', { date })}
         onPress={openDay}
       />

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { spacing } from '../../theme';
 import { Badge, Card, Figure, Row, Stat, Text } from '../ui';
 
@@ -30,6 +31,7 @@ function ChangeBadge({ change }: { change: number }): ReactElement {
 export function SeasonCard({ season, verticalChange, style }: SeasonCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance, formatHeight, formatNumber, formatSpeed } = useFormatters();
+  const { isNarrow } = useWindowSize();
   const { totals } = season;
   return (
     <Card tone="primary" style={[styles.card, style]} testID="season-card">
@@ -40,7 +42,7 @@ export function SeasonCard({ season, verticalChange, style }: SeasonCardProps): 
         {verticalChange !== null && <ChangeBadge change={verticalChange} />}
       </Row>
       <Row gap="xs" align="baseline" isWrapping>
-        <Figure {...formatHeight(totals.verticalM)} size={52} />
+        <Figure {...formatHeight(totals.verticalM)} size={isNarrow ? 44 : 52} />
         <Text variant="secondary">{t('journal.verticalSuffix')}</Text>
       </Row>
       <Row align="flex-start" isWrapping>

@@ -44,8 +44,9 @@ export function ShopRow({ entry, context, onPress }: ShopRowProps): ReactElement
   const priceCaption = quote.isComplete
     ? t('rentals.days', { count: context.trip.dayCount })
     : t('rentalShops.shop.partialPrice');
+  const unbrokenStatus = text.openingStatus.replaceAll(' ', '\u00A0');
   // Without badges, this line takes their space beside the price.
-  const location = <Text variant="secondary">{`${text.distance} · ${text.openingStatus}`}</Text>;
+  const location = <Text variant="secondary">{`${text.distance} · ${unbrokenStatus}`}</Text>;
 
   return (
     <View testID="shop-row">

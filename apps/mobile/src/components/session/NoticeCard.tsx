@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
-import { spacing, type Tone } from '../../theme';
+import { getIconTint, spacing, type Tone } from '../../theme';
 import { Card, Icon, Text, type IconName } from '../ui';
 
 interface NoticeCardProps {
@@ -22,10 +22,10 @@ export function NoticeCard({
   isEmphasized = false,
   onPress,
 }: NoticeCardProps): ReactElement {
-  const { tones } = useTheme();
+  const theme = useTheme();
   return (
     <Card tone={isEmphasized ? tone : undefined} onPress={onPress} style={styles.card}>
-      <Icon name={icon} size={24} tint={tones[tone].foreground} />
+      <Icon name={icon} size={24} tint={getIconTint(theme, tone)} />
       <View style={styles.texts}>
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="secondary">{detail}</Text>

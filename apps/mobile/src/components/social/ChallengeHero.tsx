@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { useChallengeHint } from '../../hooks/social/useChallengeHint';
 import { useTheme } from '../../hooks/useTheme';
-import { spacing, type Tone } from '../../theme';
+import { getIconTint, spacing, type Tone } from '../../theme';
 import { Card, Figure, Icon, Text, type IconName } from '../ui';
 
 const STATE_APPEARANCES: Record<ChallengeState, { icon: IconName; tone: Tone }> = {
@@ -17,7 +17,7 @@ const STATE_APPEARANCES: Record<ChallengeState, { icon: IconName; tone: Tone }> 
 
 export function ChallengeHero({ challenge }: { challenge: Challenge }): ReactElement {
   const { t } = useTranslation();
-  const { tones } = useTheme();
+  const theme = useTheme();
   const hint = useChallengeHint(challenge);
   const { state, role, opponent, pins } = challenge;
   const { icon, tone } = STATE_APPEARANCES[state];
@@ -26,7 +26,7 @@ export function ChallengeHero({ challenge }: { challenge: Challenge }): ReactEle
   return (
     <Card tone={tone} style={styles.card}>
       <Animated.View key={state} entering={state === 'won' ? ZoomIn.duration(350) : undefined}>
-        <Icon name={icon} size={52} tint={tones[tone].foreground} />
+        <Icon name={icon} size={52} tint={getIconTint(theme, tone)} />
       </Animated.View>
       <Text variant="subtitle" role="heading" align="center">
         {t(`social.challenges.headlines.${headlineKey}`, { username: opponent.username })}

@@ -16,6 +16,7 @@ export function FriendRow({ friend, onPress }: { friend: Friend; onPress(): void
         <ListRow
           leading={<Avatar username={username} />}
           title={username}
+          isTitleTruncated
           subtitle={useFriendStatus(friend)}
           subtitleColor={location?.point ? 'success' : undefined}
           trailing={false}

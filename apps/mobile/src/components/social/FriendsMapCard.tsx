@@ -49,7 +49,7 @@ export function FriendsMapCard({ friends }: { friends: LocatedFriend[] }): React
           style={styles.overlay}
           onPress={() => navigation.navigate('FriendsMap')}
         >
-          <Row gap="xs" style={[styles.caption, { backgroundColor: colors.background }]}>
+          <Row gap="xs" style={[styles.caption, { backgroundColor: colors.surface }]}>
             <Text variant="caption" numberOfLines={1} style={styles.resortName}>
               {resortName}
             </Text>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSocialAction } from '../../hooks/social/useSocialAction';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { Avatar, IconButton, ListRow, Row } from '../ui';
 
 export function IncomingRequestRow({ user: { id, username } }: { user: PublicUser }): ReactElement {
@@ -11,6 +12,7 @@ export function IncomingRequestRow({ user: { id, username } }: { user: PublicUse
   const { social, platform } = useServices();
   const showToast = useToast();
   const action = useSocialAction();
+  const { isNarrow } = useWindowSize();
 
   async function acceptRequest(): Promise<void> {
     await social.friends.acceptRequest(id);
@@ -20,8 +22,9 @@ export function IncomingRequestRow({ user: { id, username } }: { user: PublicUse
 
   return (
     <ListRow
-      leading={<Avatar username={username} />}
+      leading={isNarrow ? null : <Avatar username={username} />}
       title={username}
+      isTitleTruncated
       subtitle={t('social.requests.incoming')}
       trailing={
         <Row>
@@ -52,6 +55,7 @@ export function OutgoingRequestRow({ user: { id, username } }: { user: PublicUse
     <ListRow
       leading={<Avatar username={username} />}
       title={username}
+      isTitleTruncated
       subtitle={t('social.requests.outgoing')}
       trailing={
         <IconButton

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { ExplainedBlocker } from '../../hooks/track/useTrack';
 import { useServices } from '../../hooks/useServices';
 import { useUser } from '../../hooks/useUser';
-import { Button, EmptyState, Screen, ScrollContent, TabHeader } from '../ui';
+import { EmptyState, Screen, ScrollContent, TabHeader } from '../ui';
+import { SosPill } from './TrackPills';
 
 const BLOCKER_ICONS = {
   permissionDenied: undefined,
@@ -19,13 +20,7 @@ function BlockedLayout({ onSos, children }: { onSos(): void; children: ReactNode
   return (
     <Screen>
       <TabHeader title={t('common.tabs.Track')}>
-        <Button
-          variant="dangerSecondary"
-          size="small"
-          label={t('track.emergency.open')}
-          accessibilityLabel={t('track.emergency.openLabel')}
-          onPress={onSos}
-        />
+        <SosPill onPress={onSos} />
       </TabHeader>
       <ScrollContent>{children}</ScrollContent>
     </Screen>

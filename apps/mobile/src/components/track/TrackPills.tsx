@@ -52,7 +52,7 @@ export function SettingsPill({ onPress }: { onPress(): void }): ReactElement {
   const { colors } = useTheme();
   return (
     <Touchable aria-label={t('settings.title')} onPress={onPress} style={styles.settings}>
-      <View style={[styles.circle, { backgroundColor: colors.background }]}>
+      <View style={[styles.circle, { backgroundColor: colors.surface }]}>
         <Icon name="settings-outline" size={22} />
       </View>
     </Touchable>

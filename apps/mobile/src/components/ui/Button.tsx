@@ -17,7 +17,6 @@ const VARIANT_COLORS = {
   primary: { background: 'primary', foreground: 'onPrimary' },
   secondary: { background: 'surfaceVariant', foreground: 'onSurface' },
   danger: { background: 'error', foreground: 'onError' },
-  dangerSecondary: { background: 'surfaceVariant', foreground: 'error' },
   text: { background: null, foreground: 'primary' },
 } satisfies Record<string, { background: ColorToken | null; foreground: ColorToken }>;
 

@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from './EmptyState';
 import { Screen, ScrollContent } from './Screen';
 
-function CrashState({ onRetry }: { onRetry(): void }): ReactElement {
+interface ErrorBoundaryProps {
+  /** Offered beside Retry, since the screen's own back button is gone. */
+  onBack?(): void;
+  children: ReactNode;
+}
+
+function CrashState({ onRetry, onBack }: { onRetry(): void; onBack?(): void }): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen>
@@ -14,13 +20,14 @@ function CrashState({ onRetry }: { onRetry(): void }): ReactElement {
           title={t('common.errors.crashTitle')}
           message={t('common.errors.crashMessage')}
           action={{ label: t('common.retry'), onPress: onRetry }}
+          secondaryAction={onBack && { label: t('common.back'), onPress: onBack }}
         />
       </ScrollContent>
     </Screen>
   );
 }
 
-export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
+export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
   override state = { hasError: false };
 
   static getDerivedStateFromError(): { hasError: boolean } {
@@ -29,6 +36,8 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
 
   override render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
-    return <CrashState onRetry={() => this.setState({ hasError: false })} />;
+    return (
+      <CrashState onRetry={() => this.setState({ hasError: false })} onBack={this.props.onBack} />
+    );
   }
 }

@@ -19,14 +19,32 @@ interface FloatingPillProps {
 
 /** A label or button over a map. */
 export function FloatingPill({
-  label, icon, iconColor, color, children, onPress, accessibilityLabel,
+  label,
+  icon,
+  iconColor,
+  color,
+  children,
+  onPress,
+  accessibilityLabel,
 }: FloatingPillProps): ReactElement {
   const styles = useStyles();
   const Container = onPress ? Touchable : View;
   return (
-    <Container accessible onPress={onPress} aria-label={accessibilityLabel} role={onPress ? 'button' : 'group'} style={styles.pill}>
+    <Container
+      accessible
+      onPress={onPress}
+      aria-label={accessibilityLabel}
+      role={onPress ? 'button' : 'group'}
+      style={styles.pill}
+    >
       {icon && <Icon name={icon} size={16} color={iconColor ?? color} />}
-      <Text variant="secondaryStrong" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.label}>
+      <Text
+        variant="secondaryStrong"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        style={styles.label}
+      >
         {label}
       </Text>
       {children}
@@ -44,7 +62,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: spacing.md + 2,
     borderRadius: radii.pill,
-    backgroundColor: colors.background,
+    backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,
   },
   label: { flexShrink: 1 },

@@ -19,14 +19,21 @@ interface IconButtonProps {
 }
 
 export function IconButton({
-  icon, label, onPress, variant = 'filled', color, size = TOUCH_TARGET_SIZE, isDisabled, testID,
+  icon,
+  label,
+  onPress,
+  variant = 'filled',
+  color,
+  size = TOUCH_TARGET_SIZE,
+  isDisabled,
+  testID,
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
   const variantStyles = {
     filled: { backgroundColor: colors.surfaceVariant },
     plain: null,
     primary: { backgroundColor: colors.primary },
-    floating: { backgroundColor: colors.background, boxShadow: FLOATING_SHADOW },
+    floating: { backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW },
   };
   return (
     <Touchable
@@ -35,7 +42,13 @@ export function IconButton({
       disabled={isDisabled}
       testID={testID}
       style={[
-        { width: size, height: size, borderRadius: radii.pill, alignItems: 'center', justifyContent: 'center' },
+        {
+          width: size,
+          height: size,
+          borderRadius: radii.pill,
+          alignItems: 'center',
+          justifyContent: 'center',
+        },
         variantStyles[variant],
         isDisabled && { opacity: 0.4 },
       ]}

@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 
 interface RowContentProps {
   title: string;
+  /** Truncates a title that has no spaces to wrap at, such as a username or a file name. */
+  isTitleTruncated?: boolean;
   subtitle?: string;
   subtitleColor?: ColorToken;
   icon?: IconName;
@@ -19,6 +21,7 @@ interface RowContentProps {
 
 function RowContent({
   title,
+  isTitleTruncated,
   subtitle,
   subtitleColor,
   icon,
@@ -29,7 +32,9 @@ function RowContent({
     <>
       {leading ?? (icon && <TintedIcon name={icon} tone={tone} />)}
       <View style={styles.texts}>
-        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="bodyStrong" numberOfLines={isTitleTruncated ? 1 : undefined}>
+          {title}
+        </Text>
         {subtitle ? (
           <Text variant="secondary" color={subtitleColor}>
             {subtitle}

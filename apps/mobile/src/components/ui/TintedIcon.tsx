@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
-import type { Tone } from '../../theme';
+import { getIconTint, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 
 interface TintedIconProps {
@@ -11,12 +11,19 @@ interface TintedIconProps {
 }
 
 export function TintedIcon({ name, tone = 'primary', size = 38 }: TintedIconProps): ReactElement {
-  const { foreground, background } = useTheme().tones[tone];
+  const theme = useTheme();
   return (
     <View
-      style={{ width: size, height: size, borderRadius: size * 0.3, alignItems: 'center', justifyContent: 'center', backgroundColor: background }}
+      style={{
+        width: size,
+        height: size,
+        borderRadius: size * 0.3,
+        alignItems: 'center',
+        justifyContent: 'center',
+        backgroundColor: theme.tones[tone].background,
+      }}
     >
-      <Icon name={name} size={Math.round(size * 0.52)} tint={foreground} />
+      <Icon name={name} size={Math.round(size * 0.52)} tint={getIconTint(theme, tone)} />
     </View>
   );
 }

@@ -16,7 +16,7 @@ export const social: Translations['social'] = {
     seenAt: '{{resort}} · {{time}}',
     lastSeenAt: 'Ultima posizione: {{resort}} · {{time}}',
     noPosition: 'Nessuna posizione recente',
-    notSharing: 'Non condivide la posizione',
+    notSharing: 'Posizione non condivisa',
     shareTitle: 'Trovatevi sulla mappa',
     shareMessage:
       'La tua posizione è condivisa mentre registri in pista, e solo con gli amici che condividono la loro.',
@@ -48,7 +48,7 @@ export const social: Translations['social'] = {
     title: 'Amici in pista',
     label: 'Mappa dei tuoi amici: {{resort}}',
     open: 'Apri la mappa degli amici',
-    emptyTitle: 'Ora non c’è nessuno in pista',
+    emptyTitle: 'Nessun amico in pista',
     emptyMessage: 'Gli amici che condividono la posizione compaiono qui mentre registrano.',
   },
   challenges: {

@@ -32,7 +32,7 @@ export const trophy: Translations['trophy'] = {
     title: 'Come ottenere pin',
     day: 'Scia una giornata',
     dayDetail: 'Una volta per ogni giorno registrato',
-    vertical: 'Scendi {{height}}',
+    vertical: 'Scendi di {{height}}',
     verticalDetail: 'Il dislivello si somma nella giornata',
     challenge: 'Vinci una sfida',
     challengeDetail: 'Batti il risultato di un amico',

@@ -2,15 +2,15 @@ import { countLifts } from '@traccia/domain/resorts';
 import type { TrailMap } from '@traccia/domain/trailMaps';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isLift, useResortMap } from '../../../hooks/resorts/useResortMap';
 import { useServices } from '../../../hooks/useServices';
-import { createStylesHook } from '../../../hooks/useTheme';
 import { mapColors, radii, spacing } from '../../../theme';
 import { MapAttribution } from '../../map/MapAttribution';
 import { PositionMarker } from '../../map/PositionMarker';
 import { TrailMapLayer } from '../../map/TrailMapLayer';
+import { MapPanel } from '../../session/MapPanel';
 import { FloatingPill, IconButton, Row } from '../../ui';
 import type { MapBounds } from './calculateMapBounds';
 import { FeatureDetails } from './FeatureDetails';
@@ -33,7 +33,6 @@ interface ResortMapProps {
 
 export function ResortMap({ trailMap, bounds, isOutdated }: ResortMapProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { View: MapView, Line } = useServices().platform.map;
   const { mapRef, position, selectedFeature, selectFeature, showFeature, showPosition } =
@@ -110,14 +109,14 @@ export function ResortMap({ trailMap, bounds, isOutdated }: ResortMapProps): Rea
           </View>
         </Row>
       </View>
-      <View style={[styles.panel, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
+      <MapPanel style={[styles.panel, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
         {selectedFeature ? (
           <FeatureDetails feature={selectedFeature} />
         ) : (
           <MapLegend trailMap={trailMap} isOutdated={isOutdated} />
         )}
         <MapAttribution trailMaps={trailMaps} />
-      </View>
+      </MapPanel>
       <FeatureListSheet
         isVisible={isListOpen}
         trailMap={trailMap}
@@ -131,7 +130,7 @@ export function ResortMap({ trailMap, bounds, isOutdated }: ResortMapProps): Rea
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const styles = StyleSheet.create({
   fill: { flex: 1 },
   controls: {
     position: 'absolute',
@@ -141,12 +140,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     pointerEvents: 'box-none',
   },
   buttons: { gap: spacing.sm },
-  panel: {
-    gap: spacing.sm,
-    marginTop: -radii.sheet,
-    padding: spacing.lg,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.background,
-  },
-}));
+  panel: { gap: spacing.sm },
+});
