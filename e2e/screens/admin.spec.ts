@@ -69,6 +69,7 @@ test('admin statuses', async ({ admin }) => {
   await admin.signIn();
   await admin.openPage('Lifts');
   await admin.selectOption('Resort', 'Abetone');
+  await expect(admin.page.getByText('This resort has no trail map')).toBeVisible();
   await capture(admin, 'lifts-no-trail-map');
 
   await admin.selectOption('Resort', 'Courmayeur');
