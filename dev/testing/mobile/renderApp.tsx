@@ -16,5 +16,6 @@ export async function renderApp({ services, platform }: TestApp, linkPath?: stri
     </SafeAreaProvider>,
   );
   await screen.findAllByRole('tab');
-  if (linkPath) await act(async () => platform.notifications.tapNotification(`traccia://${linkPath}`));
+  if (linkPath)
+    await act(async () => platform.notifications.tapNotification(`traccia://${linkPath}`));
 }

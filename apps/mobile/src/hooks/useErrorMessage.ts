@@ -6,7 +6,8 @@ export function useErrorMessage(): (error: unknown) => string {
   const { t } = useTranslation();
   return (error) => {
     if (!(error instanceof ApiError)) return t('common.errors.unknown');
-    if (error.kind === 'network' || error.kind === 'timeout') return t(`common.errors.${error.kind}`);
+    if (error.kind === 'network' || error.kind === 'timeout')
+      return t(`common.errors.${error.kind}`);
     return t(error.status === 429 ? 'common.errors.rateLimited' : 'common.errors.server');
   };
 }

@@ -3,6 +3,9 @@ import { useServices } from './useServices';
 
 export function useIsOnline(): boolean {
   const { connectivity } = useServices().platform;
-  const subscribe = useCallback((onChange: () => void) => connectivity.subscribe(onChange), [connectivity]);
+  const subscribe = useCallback(
+    (onChange: () => void) => connectivity.subscribe(onChange),
+    [connectivity],
+  );
   return useSyncExternalStore(subscribe, () => connectivity.isOnline());
 }

@@ -1,4 +1,11 @@
-import { DarkTheme, DefaultTheme, getActionFromState, getStateFromPath, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  getActionFromState,
+  getStateFromPath,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { OverlayHost } from '../components/ui';
@@ -18,7 +25,17 @@ export function AppNavigation({ onReady }: { onReady?(): void }): ReactElement {
   const navigationTheme = useMemo(() => {
     const base = isDark ? DarkTheme : DefaultTheme;
     const { primary, background, onSurface, outline, error } = colors;
-    return { ...base, colors: { primary, background, card: background, text: onSurface, border: outline, notification: error } };
+    return {
+      ...base,
+      colors: {
+        primary,
+        background,
+        card: background,
+        text: onSurface,
+        border: outline,
+        notification: error,
+      },
+    };
   }, [colors, isDark]);
 
   useEffect(() => {

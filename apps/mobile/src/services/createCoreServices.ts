@@ -23,14 +23,18 @@ export interface CoreServices extends Localization {
 }
 
 export function createCoreServices(platform: PlatformServices): CoreServices {
-  const settingsStore = createSettingsStore(platform.keyValueStorage, platform.device.getRegionCode());
+  const settingsStore = createSettingsStore(
+    platform.keyValueStorage,
+    platform.device.getRegionCode(),
+  );
   const accountStore = createAccountStore(platform.keyValueStorage);
   const toastStore = createToastStore();
   const localization = createLocalization(platform, settingsStore);
   const account = new AccountService({
     platform,
     accountStore,
-    onTokenRejected: () => toastStore.getState().showToast(localization.i18n.t('account.tokenRejected'), 'error'),
+    onTokenRejected: () =>
+      toastStore.getState().showToast(localization.i18n.t('account.tokenRejected'), 'error'),
   });
   const queryCache = new QueryCache(platform, account.api);
   accountStore.subscribe(({ user }, previous) => {

@@ -30,7 +30,12 @@ export function createLocalization(
     return {
       language,
       ...createQuantityFormatters(language, settings.units),
-      ...createDateFormatters({ language, clock, deviceTimeZone: device.getTimeZone(), translate: translator.getFixedT(language) }),
+      ...createDateFormatters({
+        language,
+        clock,
+        deviceTimeZone: device.getTimeZone(),
+        translate: translator.getFixedT(language),
+      }),
     };
   }
 
@@ -38,13 +43,15 @@ export function createLocalization(
 
   function applySettings(): void {
     const formatters = createFormatters();
-    if (formatters.language !== translator.language) void translator.changeLanguage(formatters.language);
+    if (formatters.language !== translator.language)
+      void translator.changeLanguage(formatters.language);
     formattersStore.setState(formatters);
   }
 
   applySettings();
   settingsStore.subscribe((settings, previous) => {
-    if (settings.language !== previous.language || settings.units !== previous.units) applySettings();
+    if (settings.language !== previous.language || settings.units !== previous.units)
+      applySettings();
   });
   lifecycle.subscribe((isForeground) => {
     if (isForeground) applySettings();

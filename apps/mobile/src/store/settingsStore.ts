@@ -11,7 +11,10 @@ export interface Settings {
 
 export type SettingsStore = PersistedStore<Settings>;
 
-export function createSettingsStore(storage: KeyValueStorage, regionCode: string | null): SettingsStore {
+export function createSettingsStore(
+  storage: KeyValueStorage,
+  regionCode: string | null,
+): SettingsStore {
   return createPersistedStore<Settings>(storage, 'settings', {
     units: regionCode === 'US' ? 'imperial' : 'metric',
     language: 'system',

@@ -17,9 +17,20 @@ export function Avatar({ username, size = 40 }: { username: string; size?: numbe
   return (
     <View
       aria-hidden
-      style={{ width: size, height: size, borderRadius: size / 2, alignItems: 'center', justifyContent: 'center', backgroundColor: background }}
+      style={{
+        width: size,
+        height: size,
+        borderRadius: size / 2,
+        alignItems: 'center',
+        justifyContent: 'center',
+        backgroundColor: background,
+      }}
     >
-      <Text variant="heading" allowFontScaling={false} style={{ color: foreground, fontSize: size * 0.4, lineHeight: size * 0.5 }}>
+      <Text
+        variant="heading"
+        allowFontScaling={false}
+        style={{ color: foreground, fontSize: size * 0.4, lineHeight: size * 0.5 }}
+      >
         {username.charAt(0).toUpperCase()}
       </Text>
     </View>

@@ -70,6 +70,14 @@ const styles = StyleSheet.create({
   card: { borderWidth: 1, borderRadius: radii.card, padding: spacing.lg, gap: spacing.md },
   group: { paddingVertical: 0, gap: 0 },
   item: { borderLeftWidth: 1, borderRightWidth: 1, paddingHorizontal: spacing.lg },
-  firstItem: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  lastItem: { borderBottomWidth: 1, borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  firstItem: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  lastItem: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
 });

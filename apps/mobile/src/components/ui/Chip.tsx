@@ -15,7 +15,13 @@ interface ChipProps {
   role?: 'checkbox' | 'radio' | 'button';
 }
 
-export function Chip({ label, onPress, isSelected = false, icon, role = 'checkbox' }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  onPress,
+  isSelected = false,
+  icon,
+  role = 'checkbox',
+}: ChipProps): ReactElement {
   const styles = useStyles();
   const { colors, tones } = useTheme();
   const color = isSelected ? tones.primary.foreground : colors.onSurfaceVariant;

@@ -36,9 +36,17 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement | null {
       <View style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.content}>
           <View style={styles.summary}>
-            <TintedIcon name={props.icon} tone={props.isDestructive ? 'error' : 'primary'} size={56} />
-            <Text variant="subtitle" role="heading" align="center">{props.title}</Text>
-            <Text color="onSurfaceVariant" align="center">{props.message}</Text>
+            <TintedIcon
+              name={props.icon}
+              tone={props.isDestructive ? 'error' : 'primary'}
+              size={56}
+            />
+            <Text variant="subtitle" role="heading" align="center">
+              {props.title}
+            </Text>
+            <Text color="onSurfaceVariant" align="center">
+              {props.message}
+            </Text>
           </View>
           {props.children}
           <Button
@@ -48,7 +56,12 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement | null {
             isLoading={props.isLoading}
             onPress={props.onConfirm}
           />
-          <Button label={props.cancelLabel ?? t('common.cancel')} variant="secondary" size={props.buttonSize} onPress={props.onCancel} />
+          <Button
+            label={props.cancelLabel ?? t('common.cancel')}
+            variant="secondary"
+            size={props.buttonSize}
+            onPress={props.onCancel}
+          />
         </ScrollView>
       </View>
     </Overlay>

@@ -17,11 +17,21 @@ export function TabHeader({ title, children }: TabHeaderProps): ReactElement {
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
-      <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.titles}>
+      <Text
+        variant="title"
+        role="heading"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        style={styles.titles}
+      >
         {title}
       </Text>
       {children ?? (
-        <IconButton icon="settings-outline" label={t('settings.title')} onPress={() => navigation.navigate('Settings')} />
+        <IconButton
+          icon="settings-outline"
+          label={t('settings.title')}
+          onPress={() => navigation.navigate('Settings')}
+        />
       )}
     </View>
   );
@@ -41,11 +51,20 @@ export function StackHeader({ title, subtitle, onBack, children }: StackHeaderPr
   const navigation = useNavigation();
   return (
     <View style={[styles.header, styles.stackHeader]}>
-      <IconButton icon="chevron-back" variant="plain" label={t('common.back')} onPress={onBack ?? (() => navigation.goBack())} />
+      <IconButton
+        icon="chevron-back"
+        variant="plain"
+        label={t('common.back')}
+        onPress={onBack ?? (() => navigation.goBack())}
+      />
       <View style={styles.titles}>
-        <Text variant="subtitle" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>{title}</Text>
+        <Text variant="subtitle" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {title}
+        </Text>
         {subtitle ? (
-          <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>{subtitle}</Text>
+          <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            {subtitle}
+          </Text>
         ) : null}
       </View>
       {children}
@@ -54,7 +73,13 @@ export function StackHeader({ title, subtitle, onBack, children }: StackHeaderPr
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
   stackHeader: { gap: 0, paddingLeft: 0, paddingRight: spacing.sm },
   titles: { flex: 1 },
 });

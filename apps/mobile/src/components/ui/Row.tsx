@@ -9,7 +9,14 @@ interface RowProps extends ViewProps {
   isWrapping?: boolean;
 }
 
-export function Row({ gap = 'sm', align = 'center', justify, isWrapping, style, ...props }: RowProps): ReactElement {
+export function Row({
+  gap = 'sm',
+  align = 'center',
+  justify,
+  isWrapping,
+  style,
+  ...props
+}: RowProps): ReactElement {
   const rowStyle: ViewStyle = {
     flexDirection: 'row',
     flexWrap: isWrapping ? 'wrap' : 'nowrap',

@@ -16,7 +16,10 @@ export function Screen({ isFullBleed = false, children }: ScreenProps): ReactEle
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: isFullBleed ? 0 : insets.top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, { paddingTop: isFullBleed ? 0 : insets.top }]}
+    >
       {children}
     </KeyboardAvoidingView>
   );
@@ -39,7 +42,11 @@ export function ScrollContent({ contentContainerStyle, ...props }: ScrollViewPro
 export function BottomBar({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  return <View style={[styles.bottomBar, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>{children}</View>;
+  return (
+    <View style={[styles.bottomBar, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
+      {children}
+    </View>
+  );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({

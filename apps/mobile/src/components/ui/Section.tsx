@@ -5,13 +5,25 @@ import { Text } from './Text';
 
 /** Small capitals above a group of rows. */
 export function SectionLabel({ title }: { title: string }): ReactElement {
-  return <Text variant="label" role="heading" style={styles.label}>{title}</Text>;
+  return (
+    <Text variant="label" role="heading" style={styles.label}>
+      {title}
+    </Text>
+  );
 }
 
-export function SectionHeading({ title, detail }: { title: string; detail?: string }): ReactElement {
+export function SectionHeading({
+  title,
+  detail,
+}: {
+  title: string;
+  detail?: string;
+}): ReactElement {
   return (
     <View style={styles.heading}>
-      <Text variant="heading" role="heading">{title}</Text>
+      <Text variant="heading" role="heading">
+        {title}
+      </Text>
       {detail ? <Text variant="secondary">{detail}</Text> : null}
     </View>
   );

@@ -14,5 +14,10 @@ interface SignedOutStateProps {
 export function SignedOutState(props: SignedOutStateProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return <EmptyState {...props} action={{ label: t('account.signIn'), onPress: () => navigation.navigate('SignIn') }} />;
+  return (
+    <EmptyState
+      {...props}
+      action={{ label: t('account.signIn'), onPress: () => navigation.navigate('SignIn') }}
+    />
+  );
 }

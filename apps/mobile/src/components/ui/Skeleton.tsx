@@ -1,7 +1,12 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
 import { useTheme } from '../../hooks/useTheme';
 import { radii, spacing } from '../../theme';
 import { CardGroup } from './Card';
@@ -16,7 +21,12 @@ export function Skeleton({ children }: { children: ReactNode }): ReactElement {
   }, [opacity]);
 
   return (
-    <Animated.View accessible role="progressbar" aria-label={t('common.loading')} style={[styles.skeleton, pulseStyle]}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={[styles.skeleton, pulseStyle]}
+    >
       {children}
     </Animated.View>
   );

@@ -9,6 +9,10 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
 /** A pressable area that dims while pressed. Never nest one in another. */
 export function Touchable({ style, ...props }: TouchableProps): ReactElement {
   return (
-    <Pressable role="button" style={({ pressed }) => [style, pressed && { opacity: 0.6 }]} {...props} />
+    <Pressable
+      role="button"
+      style={({ pressed }) => [style, pressed && { opacity: 0.6 }]}
+      {...props}
+    />
   );
 }

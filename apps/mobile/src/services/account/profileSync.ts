@@ -4,7 +4,13 @@ import type { CoreServices } from '../createCoreServices';
  * Keeps the stored user current, and sends the phone's units and language to the account, since
  * the server writes mail and notifications with them. A failure is retried at the next trigger.
  */
-export function startProfileSync({ platform, account, accountStore, settingsStore, formattersStore }: CoreServices): void {
+export function startProfileSync({
+  platform,
+  account,
+  accountStore,
+  settingsStore,
+  formattersStore,
+}: CoreServices): void {
   function sendPreferences(): void {
     const { user } = accountStore.getState();
     const { units } = settingsStore.getState();

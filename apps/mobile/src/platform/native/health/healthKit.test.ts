@@ -92,7 +92,10 @@ describe('deleteWorkout', () => {
     await createHealthKitStore().deleteWorkout('s1');
     expect(library.deleteObjects.mock.calls).toEqual([
       [WORKOUT_TYPE, { metadata: { withMetadataKey: 'HKMetadataKeySyncIdentifier', value: 's1' } }],
-      [DISTANCE_TYPE, { metadata: { withMetadataKey: 'HKMetadataKeySyncIdentifier', value: 's1-distance' } }],
+      [
+        DISTANCE_TYPE,
+        { metadata: { withMetadataKey: 'HKMetadataKeySyncIdentifier', value: 's1-distance' } },
+      ],
     ]);
   });
 });
