@@ -12,11 +12,14 @@ type Responder = (request: FakeRequest) => Response | Promise<Response>;
 export class FakeApi {
   readonly requests: FakeRequest[] = [];
   private readonly responders = new Map<string, Responder>();
+  private readonly rejectCallbacks: ((error: Error) => void)[] = [];
 
   /** `route` is a method and a path, such as `GET /resorts`. Without a query string it matches any. */
   respond(route: string, body?: unknown, status = 200): void {
     this.respondWith(route, () =>
-      body === undefined ? new Response(null, { status: 204 }) : new Response(JSON.stringify(body), { status }),
+      body === undefined
+        ? new Response(null, { status: 204 })
+        : new Response(JSON.stringify(body), { status }),
     );
   }
 
@@ -32,6 +35,11 @@ export class FakeApi {
     return this.requests.filter(({ method, path }) => `${method} ${path}` === route);
   }
 
+  /** Fails every request that has no response yet, as a dropped connection does. */
+  dropConnections(): void {
+    this.rejectCallbacks.splice(0).forEach((reject) => reject(new TypeError('Connection reset')));
+  }
+
   readonly fetch: typeof fetch = (input, init = {}) => {
     const { pathname, search } = new URL(String(input));
     const request: FakeRequest = {
@@ -42,10 +50,12 @@ export class FakeApi {
     };
     this.requests.push(request);
     const responder =
-      this.responders.get(`${request.method} ${request.path}`) ?? this.responders.get(`${request.method} ${pathname}`);
+      this.responders.get(`${request.method} ${request.path}`) ??
+      this.responders.get(`${request.method} ${pathname}`);
     if (!responder) return Promise.reject(new TypeError('Network request failed'));
 
     return new Promise((resolve, reject) => {
+      this.rejectCallbacks.push(reject);
       init.signal?.addEventListener('abort', () => reject(new Error('The request was aborted')));
       Promise.resolve(responder(request)).then(resolve, reject);
     });

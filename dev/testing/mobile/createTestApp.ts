@@ -39,9 +39,14 @@ interface TestAppOptions {
   platform?: Partial<TestPlatformServices>;
 }
 
-// A failed sync is retried on a timer, which would keep the test process alive.
-const runningServices: AppServices[] = [];
-afterEach(() => runningServices.splice(0).forEach(({ journalSync }) => journalSync.stop()));
+// The sync's retry timer and the timeout of an unanswered request would keep the process alive.
+const runningApps: TestApp[] = [];
+afterEach(() => {
+  for (const { services, api } of runningApps.splice(0)) {
+    services.journalSync.stop();
+    api.dropConnections();
+  }
+});
 
 /** The app's real services on stand-ins. */
 export async function createTestApp({
@@ -51,7 +56,8 @@ export async function createTestApp({
 }: TestAppOptions = {}): Promise<TestApp> {
   const platform = createTestPlatformServices({ ...overrides, fetch: api.fetch });
   const services = createAppServices(platform);
-  runningServices.push(services);
+  const app = { services, platform, api };
+  runningApps.push(app);
   // The garbage collection timers would keep the test process alive.
   const { client } = services.queryCache;
   const { queries, mutations } = client.getDefaultOptions();
@@ -62,5 +68,5 @@ export async function createTestApp({
 
   await services.ready;
   if (user) await services.account.signIn({ token: `token-${user.username}`, user });
-  return { services, platform, api };
+  return app;
 }
