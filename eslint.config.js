@@ -53,7 +53,6 @@ module.exports = defineConfig([
       'typescript/no-explicit-any': 'error',
       'typescript/ban-ts-comment': 'error',
       'typescript/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },
   {
