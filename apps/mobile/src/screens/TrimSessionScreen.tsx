@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { MapAttribution } from '../components/map/MapAttribution';
 import { RouteLines } from '../components/session/RouteLines';
 import { RouteMap } from '../components/session/RouteMap';
 import { calculateRouteBounds } from '../components/session/sessionRoutes';
@@ -70,6 +71,7 @@ function TrimContent({ stopped }: { stopped: StoppedSession }): ReactElement {
         <TrimProfile untrimmed={untrimmed} fullRange={recording} range={range} />
         <TrimSlider edge="start" valueT={range.startT} onChange={setStartT} {...sliderProps} />
         <TrimSlider edge="end" valueT={range.endT} onChange={setEndT} {...sliderProps} />
+        <MapAttribution trailMaps={stopped.trailMaps} />
       </ScrollContent>
       <BottomBar>
         <Button

@@ -6,6 +6,7 @@ import { useReplay } from '../../hooks/replay/useReplay';
 import { useWindowSize } from '../../hooks/useWindowSize';
 import type { LoadedDay } from '../../services/journal';
 import { spacing } from '../../theme';
+import { MapAttribution } from '../map/MapAttribution';
 import { MapPanel, MapStatusBar, MapToolbar, useMapPadding } from '../session/MapPanel';
 import { RouteLines } from '../session/RouteLines';
 import { RouteMap } from '../session/RouteMap';
@@ -69,6 +70,7 @@ export function ReplayView({ day, initialRunStartT, onClose }: ReplayViewProps):
         <ReplayFigures player={player} timeZone={timeZone} size={isCompact ? 28 : 36} />
         <SpeedGraph player={player} timeZone={timeZone} height={isCompact ? 60 : 84} />
         <ReplayControls player={player} rate={replay.rate} onRateChange={replay.setRate} />
+        <MapAttribution trailMaps={replay.trailMaps} />
       </MapPanel>
     </Screen>
   );

@@ -8,6 +8,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme';
+import { MapAttribution } from '../map/MapAttribution';
 import { DifficultyDot, IconButton, Overlay, Row, Text } from '../ui';
 import { MapPanel, MapToolbar, useMapPadding } from './MapPanel';
 import { RouteLines } from './RouteLines';
@@ -100,6 +101,7 @@ export function RunViewer(props: RunViewerProps): ReactElement {
             <RunDetail sessions={sessions} run={run} />
           </ScrollView>
         )}
+        <MapAttribution trailMaps={trailMaps} />
       </MapPanel>
     </Overlay>
   );
