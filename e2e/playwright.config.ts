@@ -6,7 +6,7 @@ loadEnvironmentFile();
 
 export default defineConfig({
   testMatch: '*.spec.ts',
-  testIgnore: 'screens/**',
+  testIgnore: '**/e2e/screens/**',
   globalSetup: './harness/globalSetup.ts',
   outputDir: '../test-results',
   reporter: 'list',
