@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { NewSession } from '@traccia/mobile/src/services/journal';
 import { createSessionUpload } from '../sampleData/createSessionUpload';
 import { createTestUser, setUpTestApi, type TestUser } from '../testing/api';
@@ -206,6 +207,38 @@ describe('restoring', () => {
 
     expect((await loadDay(newPhone)).sessions[0]?.route).toEqual(session.analysis.route);
     expect([...newPhone.files.contents.keys()]).toEqual([session.photos[0]?.path]);
+  });
+
+  async function restoreDayWithPhotos(photoCount: number) {
+    const photos = Array.from({ length: photoCount }, () => ({
+      ...session.photos[0]!,
+      id: randomUUID(),
+    }));
+    session = { ...session, photos };
+    return createRestoredPhone();
+  }
+
+  it('commits downloaded photos ten at a time', async () => {
+    const newPhone = await restoreDayWithPhotos(12);
+    const changeListener = jest.fn();
+    newPhone.journal.subscribe(changeListener);
+
+    await newPhone.sync.downloadDay(user.id, await loadDay(newPhone));
+
+    // One commit for the track and two for the photos.
+    expect(changeListener).toHaveBeenCalledTimes(3);
+  });
+
+  it('keeps the other photos when one download fails', async () => {
+    const newPhone = await restoreDayWithPhotos(3);
+    const failingRoute = `GET /photos/${session.photos[0]!.id}`;
+    newPhone.interceptRequest = (route, send) =>
+      route === failingRoute ? Promise.reject(new TypeError('Network request failed')) : send();
+
+    await expect(newPhone.sync.downloadDay(user.id, await loadDay(newPhone))).rejects.toThrow();
+
+    const { photos } = (await loadDay(newPhone)).sessions[0]!;
+    expect(photos.filter(({ path }) => path !== null)).toHaveLength(2);
   });
 
   it('downloads a track again that is damaged on the phone', async () => {

@@ -85,6 +85,14 @@ describe('Day detail', () => {
     );
   });
 
+  it('marks 12 of 36 photos on the map', async () => {
+    await renderJournal([createSession('2027-01-09T08:00:00Z', {}, 36)], 'days/2027-01-09');
+
+    const markers = await screen.findAllByTestId('photo-marker', { includeHiddenElements: true });
+
+    expect(markers).toHaveLength(12);
+  });
+
   it('keeps the dialog open when deleting the day fails', async () => {
     const { platform } = await renderJournal([january], 'days/2027-01-09');
     await pressButton('Day options');

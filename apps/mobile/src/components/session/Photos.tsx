@@ -8,6 +8,8 @@ import { mapColors, radii, spacing } from '../../theme';
 import { Icon, ImageViewer, SectionHeading, Touchable } from '../ui';
 
 const MARKER_Z_INDEX = 50;
+/** More markers would hide the route, and each decodes a full-size photo. */
+const MAX_MARKER_COUNT = 12;
 const MARKER_ANCHOR = { x: 0.5, y: 1 };
 
 export interface SessionPhoto {
@@ -84,16 +86,18 @@ function PhotoMarker({
   );
 }
 
-/** For use inside a map view. */
+/** For use inside a map view. Of many photos it marks an even sample that includes the latest. */
 export function PhotoMarkers({ photos, timeZone, onPhotoPress }: PhotoListProps): ReactElement {
+  const stride = Math.ceil(photos.length / MAX_MARKER_COUNT);
+  const markedPhotos = photos.filter((_photo, index) => (photos.length - 1 - index) % stride === 0);
   return (
     <>
-      {photos.map((photo, index) => (
+      {markedPhotos.map((photo) => (
         <PhotoMarker
           key={photo.id}
           photo={photo}
           timeZone={timeZone}
-          onPress={onPhotoPress && (() => onPhotoPress(index))}
+          onPress={onPhotoPress && (() => onPhotoPress(photos.indexOf(photo)))}
         />
       ))}
     </>

@@ -16,6 +16,8 @@ import { SessionApi } from './SessionApi';
 import { SyncPass } from './SyncPass';
 
 const MAX_CONCURRENT_DOWNLOAD_COUNT = 2;
+/** Photos per commit. After each commit, every open screen reads the journal again. */
+const PHOTO_BATCH_SIZE = 10;
 const FIRST_RETRY_DELAY_MS = 5_000;
 const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 
@@ -34,6 +36,11 @@ interface JournalSyncDependencies extends Pick<
 interface SyncState {
   /** `failed` when the last pass left something to retry, and during the automatic retries. */
   status: 'idle' | 'syncing' | 'failed';
+}
+
+function throwFirstFailure(results: readonly PromiseSettledResult<unknown>[]): void {
+  const failure = results.find((result) => result.status === 'rejected');
+  if (failure) throw failure.reason;
 }
 
 /** Keeps the signed-in user's journal the same on this phone and on the server. */
@@ -93,12 +100,14 @@ export class JournalSync {
     const missingTracks = sessions.filter(({ recording }) => recording === null);
     const missingPhotos = sessions.flatMap(({ photos }) => photos).filter(({ path }) => !path);
     const downloadQueue = new PQueue({ concurrency: MAX_CONCURRENT_DOWNLOAD_COUNT });
-    const results = await Promise.allSettled([
-      ...missingTracks.map(({ id }) => downloadQueue.add(() => this.downloadTrack(userId, id))),
-      ...missingPhotos.map(({ id }) => downloadQueue.add(() => this.downloadPhoto(userId, id))),
-    ]);
-    const failure = results.find((result) => result.status === 'rejected');
-    if (failure) throw failure.reason;
+    const downloads = missingTracks.map(({ id }) =>
+      downloadQueue.add(() => this.downloadTrack(userId, id)),
+    );
+    for (let index = 0; index < missingPhotos.length; index += PHOTO_BATCH_SIZE) {
+      const photoIds = missingPhotos.slice(index, index + PHOTO_BATCH_SIZE).map(({ id }) => id);
+      downloads.push(this.downloadPhotos(userId, photoIds, downloadQueue));
+    }
+    throwFirstFailure(await Promise.allSettled(downloads));
   }
 
   private async downloadTrack(userId: string, sessionId: string): Promise<void> {
@@ -107,14 +116,25 @@ export class JournalSync {
     await journal.edit(userId, 'sync', ({ sql }) => setTrack(sql, userId, sessionId, track));
   }
 
-  private async downloadPhoto(userId: string, photoId: string): Promise<void> {
+  private async downloadPhotos(userId: string, photoIds: string[], queue: PQueue): Promise<void> {
     const { api, files, journal } = this.dependencies;
-    const path = getPhotoPath(photoId);
-    await files.writeBytes(path, await new SessionApi(api, userId).fetchPhoto(photoId));
+    const downloadedIds: string[] = [];
+    async function downloadFile(id: string): Promise<void> {
+      await files.writeBytes(getPhotoPath(id), await new SessionApi(api, userId).fetchPhoto(id));
+      downloadedIds.push(id);
+    }
+
+    const results = await Promise.allSettled(
+      photoIds.map((id) => queue.add(() => downloadFile(id))),
+    );
     await journal.edit(userId, 'sync', async (edit) => {
-      const isPhotoSaved = await setPhotoPath(edit.sql, userId, photoId, path);
-      if (!isPhotoSaved) edit.orphanedPhotoPaths.push(path);
+      for (const id of downloadedIds) {
+        const path = getPhotoPath(id);
+        const isPhotoSaved = await setPhotoPath(edit.sql, userId, id, path);
+        if (!isPhotoSaved) edit.orphanedPhotoPaths.push(path);
+      }
     });
+    throwFirstFailure(results);
   }
 
   private enqueuePass(): void {

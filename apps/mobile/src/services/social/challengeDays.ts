@@ -1,3 +1,4 @@
+import { groupBy } from '@traccia/domain/collections';
 import { groupSessionsIntoDays } from '@traccia/domain/journal';
 import type { IneligibleReason } from '@traccia/domain/sessions';
 import { listResults, selectBestResults, type ChallengeResult } from '@traccia/domain/social';
@@ -22,9 +23,11 @@ export function listChallengeDays(
   sessions: readonly SavedSession[],
   runs: readonly SavedRun[],
 ): ChallengeDay[] {
+  const runsBySessionId = groupBy(runs, (run) => run.sessionId);
+
   function listSessionResults({ id, ineligibleReason }: SavedSession): SessionResult[] {
     if (ineligibleReason) return [];
-    const sessionRuns = runs.filter((run) => run.sessionId === id);
+    const sessionRuns = runsBySessionId.get(id) ?? [];
     return listResults(sessionRuns).map((result) => ({ ...result, sessionId: id }));
   }
 
