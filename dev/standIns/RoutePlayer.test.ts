@@ -70,3 +70,13 @@ it('keeps the position current until the app starts tracking', async () => {
 
   expect(location.position?.t).toBe(NOW + 60_000);
 });
+
+it('is skipping until the last point is delivered', async () => {
+  const { player } = createPlayer([0, 1]);
+
+  const playback = player.playToEnd();
+  expect(player.isSkipping).toBe(true);
+  await playback;
+
+  expect(player.isSkipping).toBe(false);
+});

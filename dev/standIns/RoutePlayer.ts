@@ -26,6 +26,8 @@ export class RoutePlayer {
   nextIndex = 0;
   speedFactor = 60;
   isPlaying = false;
+  /** `playToEnd` is still delivering points, although `nextIndex` is already at the end. */
+  isSkipping = false;
 
   /** Added to each point's `t`. `null` until the next point that plays fixes it. */
   private offsetMs: number | null = null;
@@ -66,7 +68,12 @@ export class RoutePlayer {
   /** Plays the rest of the route without waiting. */
   async playToEnd(): Promise<void> {
     this.isPlaying = false;
-    await this.playUntil(Infinity);
+    this.isSkipping = true;
+    try {
+      await this.playUntil(Infinity);
+    } finally {
+      this.isSkipping = false;
+    }
   }
 
   /** Drives `play`. Call it once. */

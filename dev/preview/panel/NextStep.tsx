@@ -13,6 +13,7 @@ function describeNextStep(preview: Preview): string {
   if (status === 'stopped') return 'Review the day in the app, then save or discard it.';
   if (status === 'paused' || status === 'interrupted') return 'Press Resume on the Track tab.';
   if (status === 'recording') {
+    if (player.isSkipping) return 'Skiing the rest of the day…';
     if (isRouteFinished) return 'The route has ended. Press the red Stop button on the Track tab.';
     return player.isPlaying
       ? 'Watch the day on the Track tab, or press Skip to end.'
