@@ -41,7 +41,12 @@ function createBrowserDevice(): FakeDevice {
 export async function createStandIns(): Promise<StandIns> {
   const clock = new SharedClock();
   const connectivity = new FakeConnectivity();
-  const [files] = await Promise.all([BrowserFiles.load(), clock.synchronize()]);
+  // Opened before the app starts, since a reload while SQLite creates its files corrupts them.
+  const [database, files] = await Promise.all([
+    openDatabaseAsync('traccia.db'),
+    BrowserFiles.load(),
+    clock.synchronize(),
+  ]);
   return {
     apiUrl: API_URL,
     // The browser's HTTP cache does not follow the shared clock.
@@ -54,7 +59,7 @@ export async function createStandIns(): Promise<StandIns> {
     haptics: new FakeHaptics(),
     secureStorage: new BrowserStorage('keychain:'),
     keyValueStorage: new BrowserStorage('asyncStorage:'),
-    openDatabase: () => openDatabaseAsync('traccia.db'),
+    openDatabase: async () => database,
     location: new FakeLocationProvider(),
     camera: new DrawnCamera(),
     files,
