@@ -184,6 +184,15 @@ describe('while recording', () => {
     expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
   });
 
+  it('pauses from the recording bar', async () => {
+    await renderRecording();
+    await userEvent.press(screen.getByRole('tab', { name: 'Journal' }));
+
+    await pressButton('Pause recording');
+
+    expect(await screen.findByRole('button', { name: 'Resume recording' })).toBeOnTheScreen();
+  });
+
   it('hides the figures from another account', async () => {
     const app = await renderRecording();
     await act(() => app.signIn(OTHER_USER));

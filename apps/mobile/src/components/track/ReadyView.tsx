@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { createBoundsAround, type GeoPoint } from '@traccia/domain/geo';
 import type { TrailMap } from '@traccia/domain/trailMaps';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSurroundings, type NearestResort } from '../../hooks/track/useSurroundings';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useServices } from '../../hooks/useServices';
+import type { MapHandle } from '../../platform/map';
 import { MapAttribution } from '../map/MapAttribution';
 import { PositionMarker } from '../map/PositionMarker';
 import { TrailMapLayer } from '../map/TrailMapLayer';
@@ -30,17 +31,23 @@ function SurroundingsMap({ position, nearest, trailMaps }: SurroundingsMapProps)
   const { t } = useTranslation();
   const { View: MapView } = useServices().platform.map;
   const resort = nearest?.distanceM === 0 ? nearest.resort : null;
+  const bounds = resort?.bounds ?? createBoundsAround(position, MAP_RADIUS_M);
+  const mapRef = useRef<MapHandle>(null);
   return (
-    <MapView
-      key={nearest?.resort.id}
-      initialBounds={resort?.bounds ?? createBoundsAround(position, MAP_RADIUS_M)}
-      padding={useMapPadding()}
-      isInteractive
-      accessibilityLabel={t('track.ready.mapLabel')}
-    >
-      <TrailMapLayer trailMaps={trailMaps} />
-      <PositionMarker point={position} />
-    </MapView>
+    // The panel grows when the last day loads, which shrinks the map.
+    <View style={StyleSheet.absoluteFill} onLayout={() => mapRef.current?.fitBounds(bounds)}>
+      <MapView
+        ref={mapRef}
+        key={nearest?.resort.id}
+        initialBounds={bounds}
+        padding={useMapPadding()}
+        isInteractive
+        accessibilityLabel={t('track.ready.mapLabel')}
+      >
+        <TrailMapLayer trailMaps={trailMaps} />
+        <PositionMarker point={position} />
+      </MapView>
+    </View>
   );
 }
 

@@ -104,7 +104,7 @@ export const track = {
       message: 'Traccia cannot write to your phone’s storage. Free some space and try again.',
     },
   },
-  bar: { label: '{{status}}. Open Track' },
+  bar: { label: '{{status}}. Open Track', pause: 'Pause recording', resume: 'Resume recording' },
   camera: {
     open: 'Take a photo',
     shutter: 'Shutter',

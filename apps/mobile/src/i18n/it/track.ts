@@ -111,7 +111,11 @@ export const track: Translations['track'] = {
       message: 'Traccia non riesce a scrivere nella memoria del telefono. Libera spazio e riprova.',
     },
   },
-  bar: { label: '{{status}}. Apri la registrazione' },
+  bar: {
+    label: '{{status}}. Apri la registrazione',
+    pause: 'Metti in pausa la registrazione',
+    resume: 'Riprendi la registrazione',
+  },
   camera: {
     open: 'Scatta una foto',
     shutter: 'Scatta',
