@@ -3,8 +3,15 @@ import type { RoutePoint } from '../types';
 import { smoothAltitude } from './altitude';
 import { growColumn } from './columns';
 import type { KeptPoints } from './KeptPoints';
-import { estimateSpeedMs, isNoise, MAX_POINT_INTERVAL_MS, MIN_MOVING_SPEED_MS } from './motion';
+import {
+  DRIFT_WINDOW_MS,
+  estimateSpeedMs,
+  isNoise,
+  MAX_POINT_INTERVAL_MS,
+  MIN_MOVING_SPEED_MS,
+} from './motion';
 import { exceedsJumpSpeed } from './PointFilter';
+import { SlidingWindow } from './SlidingWindow';
 
 /** A sample depends on the points up to this long after it: no window is wider. */
 export const LOOKAHEAD_MS = MAX_POINT_INTERVAL_MS;
@@ -41,10 +48,11 @@ export class Samples {
     this.totalDistancesM = growColumn(this.totalDistancesM, length);
     this.totalMovingTimesS = growColumn(this.totalMovingTimesS, length);
     this.stepKinds.length = start;
+    const driftWindow = new SlidingWindow(this.kept, start, DRIFT_WINDOW_MS);
     for (let index = start; index < length; index++) {
       const altM = smoothAltitude(this.kept, index);
       this.altitudesM[index] = Number.isNaN(altM) && index > 0 ? this.altitudesM[index - 1]! : altM;
-      this.measureStep(index, pauses);
+      this.measureStep(index, pauses, driftWindow);
     }
   }
 
@@ -87,7 +95,7 @@ export class Samples {
     });
   }
 
-  private measureStep(index: number, pauses: Pauses): void {
+  private measureStep(index: number, pauses: Pauses, driftWindow: SlidingWindow): void {
     if (index === 0) return this.addStep('gap', 0, 0, 0);
     const { kept } = this;
     const stepM = kept.getPathM(index - 1, index);
@@ -99,7 +107,7 @@ export class Samples {
       return this.addStep(stepM > MAX_JUMP_STEP_M ? 'break' : 'gap', 0, 0, 0);
     }
     const kind = stepMs > MAX_POINT_INTERVAL_MS ? 'gap' : 'continuous';
-    if (isNoise(kept, index)) return this.addStep(kind, 0, 0, 0);
+    if (isNoise(kept, index, driftWindow)) return this.addStep(kind, 0, 0, 0);
     const speedMs = kind === 'gap' ? (stepM * 1000) / stepMs : estimateSpeedMs(kept, index);
     this.addStep(kind, speedMs, stepM, speedMs >= MIN_MOVING_SPEED_MS ? stepMs / 1000 : 0);
   }

@@ -1,5 +1,6 @@
 import type { KeptPoints } from './KeptPoints';
 import { calculateMedianOf3 } from './median';
+import type { SlidingWindow } from './SlidingWindow';
 
 /** Points further apart than this are on the two sides of a gap. */
 export const MAX_POINT_INTERVAL_MS = 15_000;
@@ -11,7 +12,7 @@ const SUPPORT_RATIO = 1.5;
 const SUPPORT_MARGIN_MS = 2;
 const MAX_RESTING_PROGRESS_M = 0.5;
 
-const DRIFT_WINDOW_MS = 10_000;
+export const DRIFT_WINDOW_MS = 10_000;
 /** Slower progress across the drift window is drift. Across a gap, a minute's worth is enough. */
 const MIN_PROGRESS_SPEED_MS = 0.4;
 const MAX_PROGRESS_DURATION_MS = 60_000;
@@ -83,9 +84,7 @@ function isSpike(kept: KeptPoints, index: number): boolean {
   );
 }
 
-function isDrift(kept: KeptPoints, index: number): boolean {
-  const start = kept.findWindowStart(index, DRIFT_WINDOW_MS);
-  const end = kept.findWindowEnd(index, DRIFT_WINDOW_MS);
+function isDrift(kept: KeptPoints, index: number, { start, end }: SlidingWindow): boolean {
   const progressM = kept.getChordM(start, end);
   const durationMs = Math.min(kept.getDurationMs(start, end), MAX_PROGRESS_DURATION_MS);
   if (progressM * 1000 < MIN_PROGRESS_SPEED_MS * durationMs) return true;
@@ -104,6 +103,7 @@ function isDrift(kept: KeptPoints, index: number): boolean {
 }
 
 /** Whether the step that ends at `index` is GPS error and no movement of the phone. */
-export function isNoise(kept: KeptPoints, index: number): boolean {
-  return isDrift(kept, index) || isSpike(kept, index - 1) || isSpike(kept, index);
+export function isNoise(kept: KeptPoints, index: number, driftWindow: SlidingWindow): boolean {
+  driftWindow.moveTo(index);
+  return isDrift(kept, index, driftWindow) || isSpike(kept, index - 1) || isSpike(kept, index);
 }

@@ -23,8 +23,8 @@ export interface Waypoint extends GeoPoint {
   stepS: number;
   heldSpeedKmh: number;
   followsBreak: boolean;
-  lifts: LineMatch<Lift>[];
-  slopes: LineMatch<Slope>[];
+  lifts: readonly LineMatch<Lift>[];
+  slopes: readonly LineMatch<Slope>[];
 }
 
 /** Stage 3: whether the sample at `index` is the next waypoint. Both sides of a break always are. */

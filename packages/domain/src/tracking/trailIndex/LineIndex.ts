@@ -4,6 +4,7 @@ import {
   calculateDistanceM,
   calculateDistanceToLineM,
   createBoundsAround,
+  getMetersPerDegree,
   projectPoint,
   type GeoPoint,
 } from '../../geo';
@@ -35,6 +36,7 @@ interface Edge {
 
 interface Cell<Feature> {
   center: GeoPoint;
+  metersPerDegree: { eastM: number; northM: number };
   lines: { feature: Feature; lineLengthM: number; edges: Edge[] }[];
 }
 
@@ -44,6 +46,8 @@ const CELLS_PER_DEGREE = 1000;
 /** Half the diagonal of a cell at the equator, where cells are largest. */
 const CELL_RADIUS_M = 80;
 const CELL_REACH_M = CELL_RADIUS_M + MATCH_RADIUS_M;
+
+const NO_MATCHES: readonly never[] = [];
 
 /** A spatial index of polylines. */
 export class LineIndex<Feature extends LineFeature> {
@@ -80,11 +84,12 @@ export class LineIndex<Feature extends LineFeature> {
   }
 
   /** One match for each line within `MATCH_RADIUS_M` of `point`. */
-  matchLines(point: GeoPoint): LineMatch<Feature>[] {
-    const { center, lines } = this.getCell(point);
+  matchLines(point: GeoPoint): readonly LineMatch<Feature>[] {
+    const { center, metersPerDegree, lines } = this.getCell(point);
+    if (lines.length === 0) return NO_MATCHES;
     const matches: LineMatch<Feature>[] = [];
-    if (lines.length === 0) return matches;
-    const { eastM, northM } = projectPoint(point, center);
+    const eastM = (point.lon - center.lon) * metersPerDegree.eastM;
+    const northM = (point.lat - center.lat) * metersPerDegree.northM;
     for (const { feature, lineLengthM, edges } of lines) {
       let offsetM = Infinity;
       let alongM = 0;
@@ -98,7 +103,8 @@ export class LineIndex<Feature extends LineFeature> {
       }
       if (offsetM <= MATCH_RADIUS_M) matches.push({ feature, offsetM, alongM, lineLengthM });
     }
-    return matches;
+    // A pushed array reserves room for 17 items, and every waypoint retains two of these.
+    return matches.length > 0 ? matches.slice() : NO_MATCHES;
   }
 
   private getCell({ lat, lon }: GeoPoint): Cell<Feature> {
@@ -131,7 +137,7 @@ export class LineIndex<Feature extends LineFeature> {
       }
       if (edges.length > 0) lines.push({ feature, lineLengthM: alongM, edges });
     }
-    return { center, lines };
+    return { center, metersPerDegree: getMetersPerDegree(center.lat), lines };
   }
 }
 
