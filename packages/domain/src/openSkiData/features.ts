@@ -157,8 +157,8 @@ function getCenter(positions: Position[]): GeoPoint {
 export function parseSkiAreaFeature(feature: unknown): SkiArea | null {
   const { geometry, properties } = skiAreaFeatureSchema.parse(feature);
   const [name, ...otherNames] = properties.name?.split(/\s*[,;]\s*/).filter(Boolean) ?? [];
-  const place = properties.places[0]?.localized.en;
-  if (!name || !place) return null;
+  const addressNames = properties.places[0]?.localized.en;
+  if (!name || !addressNames) return null;
   if (!isOperating(properties) || !properties.activities.includes('downhill')) return null;
   return {
     id: properties.id,
@@ -166,7 +166,7 @@ export function parseSkiAreaFeature(feature: unknown): SkiArea | null {
     name,
     otherNames,
     countries: properties.places.map(({ iso3166_1Alpha2 }) => iso3166_1Alpha2),
-    valley: place.locality ?? place.region ?? '',
+    valley: addressNames.locality ?? addressNames.region ?? '',
     ...getCenter(getPositions(geometry)),
   };
 }
